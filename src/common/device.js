@@ -1,0 +1,3 @@
+export const DeviceKind = { TUNER: 'tuner', DVR: 'dvr' }
+export const DeviceProtocol = { HDHOMERUN: 'hdhomerun', CHANNELS_DVR: 'channels-dvr' }
+export const DeviceStatus = { ONLINE: 'online', OFFLINE: 'offline' }
