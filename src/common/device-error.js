@@ -9,6 +9,7 @@ export const DeviceErrorCode = {
 
     INVALID_ADDRESS: 'invalid-address',
     PUBLIC_ADDRESS: 'public-address',
+    UNKNOWN_DEVICE: 'unknown-device',
     WRONG_KIND: 'wrong-kind',
     ID_MISMATCH: 'id-mismatch',
     LEGACY_DEVICE: 'legacy-device',
@@ -23,10 +24,11 @@ export const DeviceErrorCode = {
 
 /** The rejection of every DeviceClient call. `message` is for developers; pages choose their text by `code`. */
 export class DeviceError extends Error {
-    constructor(code, message) {
+    constructor(code, message, details = {}) {
         super(message)
         this.name = 'DeviceError'
         this.code = code
+        this.details = details
     }
 }
 

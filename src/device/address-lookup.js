@@ -31,5 +31,5 @@ export async function findDevicesAtAddress(http, address, { kind, signal }) {
     controller.abort()
     if (devices.length > 0) return removeDuplicates(devices, (device) => device.id)
     if (errors.every((error) => NO_RESPONSE_CODES.includes(getDeviceErrorCode(error)))) throw errors[0]
-    throw new DeviceError(DeviceErrorCode.INVALID_RESPONSE, `${address.ip} responded, but is not a tuner or DVR server`)
+    throw new DeviceError(DeviceErrorCode.UNKNOWN_DEVICE, `${address.ip} responded, but is not a tuner or DVR server`)
 }

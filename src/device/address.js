@@ -21,8 +21,10 @@ export function parseAddress(text) {
     const authority = text
         .slice(0, MAX_ADDRESS_TEXT_LENGTH)
         .normalize('NFKC')
-        .replace(/[\s\u200b-\u200f\u202a-\u202e]/g, '')
+        .replace(/[\u200b-\u200f\u202a-\u202e]/g, '')
         .replace(/[,。]/g, '.')
+        .replace(/\s*([.:/])\s*/g, '$1')
+        .trim()
         .replace(/^https?:\/\//i, '')
         .replace(/[/?#].*$/, '')
     const [, hostText = '', portText] = /^(.*?)\.?(?::(\d*))?$/.exec(authority) ?? []

@@ -58,6 +58,6 @@ export async function describeEndpoint(http, endpoint, { signal, timeoutMs }) {
 
     const devices = parseReply(reply, { ip, port, baseUrl, protocol })
     if (devices.length === 0)
-        throw new DeviceError(DeviceErrorCode.INVALID_RESPONSE, `${baseUrl} is not a tuner or DVR server`)
+        throw new DeviceError(DeviceErrorCode.UNKNOWN_DEVICE, `${baseUrl} is not a tuner or DVR server`)
     return devices
 }

@@ -61,14 +61,17 @@ async function fetchLineupReply(http, { lineupUrl }, signal) {
 export async function fetchLineup(http, device, signal) {
     const reply = device.isLegacy ? undefined : await fetchLineupReply(http, device, signal)
     if (reply === undefined) {
-        throw new DeviceError(DeviceErrorCode.LEGACY_DEVICE, `model ${device.model} serves no lineup or video over HTTP`)
+        throw new DeviceError(DeviceErrorCode.LEGACY_DEVICE, `model ${device.model} serves no lineup or video over HTTP`, {
+            model: device.model,
+        })
     }
     const channels = parseLineup(reply, device)
 
     // Bridges need not implement the scan status, so a failure counts as "not scanning".
     const scanStatus = await http.getJson(`${device.baseUrl}/lineup_status.json`, { signal }).catch(() => null)
     if (readFlag(scanStatus?.ScanInProgress)) {
-        throw new DeviceError(DeviceErrorCode.SCAN_IN_PROGRESS, `tuner ${device.id} is scanning for channels`)
+        const progress = `${readNumber(scanStatus.Progress)}% done, ${readNumber(scanStatus.Found)} found`
+        throw new DeviceError(DeviceErrorCode.SCAN_IN_PROGRESS, `tuner ${device.id} is scanning for channels: ${progress}`)
     }
     if (channels.length === 0) throw new DeviceError(DeviceErrorCode.EMPTY_LINEUP, `tuner ${device.id} has an empty lineup`)
     return channels

@@ -1,5 +1,4 @@
-export const CAPTION_ROW_COUNT = 15
-export const CAPTION_COLUMN_COUNT = 32
+import { CAPTION_ROW_COUNT } from '../../common/caption-grid.js'
 
 /** One CEA-608 character grid. Each row is a string without trailing padding. */
 export class CaptionMemory {

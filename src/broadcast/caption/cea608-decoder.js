@@ -1,6 +1,7 @@
 // Line 21 captions: CEA-608-E and 47 CFR 79.101. Colors, italics and underline are not kept.
 
-import { CAPTION_COLUMN_COUNT, CAPTION_ROW_COUNT, CaptionMemory } from './caption-memory.js'
+import { CAPTION_COLUMN_COUNT, CAPTION_ROW_COUNT } from '../../common/caption-grid.js'
+import { CaptionMemory } from './caption-memory.js'
 import { getBasicCharacter, getExtendedCharacter, getSpecialCharacter } from './cea608-characters.js'
 
 const Mode = { POP_ON: 'pop-on', PAINT_ON: 'paint-on', ROLL_UP: 'roll-up' }

@@ -1,0 +1,52 @@
+import { proxy, ref } from 'valtio/vanilla'
+import { DeviceStatus } from '../common/device.js'
+import { findDevice } from './household-state.js'
+
+// The first pass over a /22 takes about 8.5 s. After this, an empty result is shown while the scan continues.
+const INITIAL_RESULT_TIMEOUT_MS = 9000
+const PROGRESS_STEP_COUNT = 50
+// Android reports no address on Ethernet. This /22 covers the two most common home subnets.
+const DEFAULT_OWN_ADDRESS = '192.168.1.1'
+
+/** One screen's search for devices. */
+export class DeviceSearch {
+    constructor({ state: householdState, deviceStore, deviceClient, clock }) {
+        Object.assign(this, { householdState, deviceStore, deviceClient, clock })
+        this.state = proxy({ devices: ref([]), progress: 0, isSearching: true, isInitialResultDue: false })
+        this.controller = null
+    }
+
+    /** Restarts the search if one is running. */
+    async start() {
+        this.stop()
+        const { state, householdState } = this
+        this.controller = new AbortController()
+        const { signal } = this.controller
+        Object.assign(state, { devices: ref([]), progress: 0, isSearching: true, isInitialResultDue: false })
+
+        const cancelTimeout = this.clock.startTimeout(() => (state.isInitialResultDue = true), INITIAL_RESULT_TIMEOUT_MS)
+        signal.addEventListener('abort', cancelTimeout)
+        await this.deviceClient.discover({
+            ownAddress: householdState.network.ipAddress ?? householdState.devices[0]?.ip ?? DEFAULT_OWN_ADDRESS,
+            savedDevices: householdState.devices,
+            signal,
+            onDevice: (description) => this.addResult(description),
+            onProgress: (progress) => {
+                if (!signal.aborted) state.progress = Math.floor(progress * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT
+            },
+        })
+        cancelTimeout()
+        if (!signal.aborted) Object.assign(state, { isSearching: false, isInitialResultDue: true })
+    }
+
+    stop() {
+        this.controller?.abort()
+    }
+
+    addResult(description) {
+        const descriptionsById = new Map([...this.state.devices, description].map((device) => [device.id, device]))
+        this.state.devices = ref([...descriptionsById.values()])
+        if (findDevice(this.householdState, description.id)?.status === DeviceStatus.OFFLINE)
+            this.deviceStore.markOnline(description)
+    }
+}
