@@ -67,7 +67,7 @@ export default [
     { files: ['src/**', 'dev/index.js', 'dev/browser/**'], ...reactHooks.configs.flat.recommended },
     ...Object.entries(ALLOWED_IMPORTS_BY_LAYER).map(createLayerConfig),
     {
-        files: ['dev/index.js', 'dev/browser/**', 'dev/worker/**', 'test/browser/**', 'script/bench/**'],
+        files: ['dev/*.js', 'dev/browser/**', 'dev/worker/**', 'test/browser/**', 'script/bench/**'],
         languageOptions: { globals: { ...globals.browser, ...globals.worker } },
     },
     {

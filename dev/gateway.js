@@ -22,9 +22,12 @@ function rejectOnAbort(signal) {
 }
 
 /** Returns a `fetch` that reaches the simulated network. */
-export function createGatewayFetch(gatewayOrigin) {
+export function createGatewayFetch(gatewayOrigin, fetchFromGateway = fetch) {
     return async (deviceUrl, options) => {
-        const response = await fetch(createGatewayUrl(gatewayOrigin, deviceUrl), { ...options, cache: 'no-store' })
+        const response = await fetchFromGateway(createGatewayUrl(gatewayOrigin, deviceUrl), {
+            ...options,
+            cache: 'no-store',
+        })
         const connectionResult = response.headers.get(CONNECTION_HEADER)
         if (connectionResult === ConnectionResult.REFUSED) throw new TypeError(`connection refused: ${deviceUrl}`)
         // The wait is on this side, because a browser opens only six connections to the gateway.

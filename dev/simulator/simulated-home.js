@@ -44,15 +44,17 @@ const LEGACY_TUNER_DESCRIPTION = {
 }
 
 /** Returns each host by its key in HOME_ADDRESSES, and the `network` that holds them. */
-export function createSimulatedHome() {
+export function createSimulatedHome(clock) {
+    const createTuner = (description, stations) =>
+        new SimulatedTuner({ description: { ...description }, stations: [...stations], clock })
     const hosts = {
         router: { ports: [80], handleRequest: (_url, _request, response) => sendHtml(response, 200, 'Router sign-in') },
-        antennaTuner: new SimulatedTuner({ description: { ...ANTENNA_TUNER_DESCRIPTION }, stations: [...ANTENNA_STATIONS] }),
-        cableTuner: new SimulatedTuner({ description: { ...CABLE_TUNER_DESCRIPTION }, stations: [...CABLE_STATIONS] }),
-        legacyTuner: new SimulatedTuner({ description: { ...LEGACY_TUNER_DESCRIPTION } }),
+        antennaTuner: createTuner(ANTENNA_TUNER_DESCRIPTION, ANTENNA_STATIONS),
+        cableTuner: createTuner(CABLE_TUNER_DESCRIPTION, CABLE_STATIONS),
+        legacyTuner: createTuner(LEGACY_TUNER_DESCRIPTION, []),
         channelsDvr: new SimulatedChannelsDvr(createRecordings(CABLE_STATIONS.slice(0, 4)), CABLE_STATIONS),
         hdhomerunDvr: new SimulatedHdhomerunDvr(createRecordings(ANTENNA_STATIONS.slice(0, 5))),
     }
     const hostsByName = Object.fromEntries(Object.entries(hosts).map(([key, host]) => [HOME_ADDRESSES[key], host]))
-    return { ...hosts, network: new SimulatedNetwork(HOME_ADDRESSES.phone, hostsByName) }
+    return { ...hosts, network: new SimulatedNetwork(HOME_ADDRESSES.phone, hostsByName, clock) }
 }

@@ -1,4 +1,4 @@
-import { setTimeout as delay } from 'node:timers/promises'
+import { systemClock } from '../../src/common/clock.js'
 import { CONNECTION_HEADER, ConnectionResult, parseGatewayPath } from '../gateway.js'
 
 const MAX_LOGGED_REQUEST_COUNT = 10_000
@@ -8,8 +8,8 @@ const MAX_LOGGED_REQUEST_COUNT = 10_000
  * optionally `responseDelayMs`.
  */
 export class SimulatedNetwork {
-    constructor(phoneAddress, hostsByName) {
-        this.phoneAddress = phoneAddress
+    constructor(phoneAddress, hostsByName, clock = systemClock) {
+        Object.assign(this, { phoneAddress, clock })
         this.hostsByName = new Map(Object.entries(hostsByName))
         this.requestedUrls = []
     }
@@ -41,7 +41,7 @@ export class SimulatedNetwork {
                 .end()
             return
         }
-        if (host.responseDelayMs) await delay(host.responseDelayMs)
+        if (host.responseDelayMs) await new Promise((resolve) => this.clock.startTimeout(resolve, host.responseDelayMs))
         if (!response.destroyed) await host.handleRequest(url, request, response)
     }
 }

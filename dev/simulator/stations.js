@@ -50,3 +50,7 @@ export const CABLE_STATIONS = [
     { ...film, number: '501', name: 'Marquee', isProtected: true },
     { ...film, number: '502', name: 'Marquee Classics', isProtected: true },
 ]
+
+export function createCaptureStation(captureBytes) {
+    return { number: '99.1', name: 'Capture', frequencyHz: 605_000_000, captureBytes }
+}

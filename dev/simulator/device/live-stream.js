@@ -1,9 +1,10 @@
 import { PACKET_SIZE } from '../../../src/broadcast/packet.js'
+import { startInterval } from '../../../src/common/clock.js'
 import { createRange } from '../../../src/common/collection.js'
 import { FRAME_MS } from '../media/clip-catalog.js'
 import { createSeededRandom } from '../seeded-random.js'
 
-const SEND_INTERVAL_MS = 10
+const SEND_INTERVAL_MS = 16
 
 function dropPackets(bytes, lossRate, getRandom) {
     const packets = createRange(bytes.length / PACKET_SIZE).map((index) =>
@@ -13,22 +14,22 @@ function dropPackets(bytes, lossRate, getRandom) {
 }
 
 /** Writes `source` to `response` in real time, with no opening burst. `faults` is read again on every send. */
-export function sendLiveStream(response, source, { faults, durationMs }) {
+export function sendLiveStream(response, source, { faults, durationMs, clock, signal }) {
     const getRandom = createSeededRandom(1)
-    const startedAtMs = performance.now()
+    const startedAtMs = clock.getMonotonicMs()
     const queuedChunks = []
     let intervalCount = 0
     let nextSendAtMs = 0
 
     function sendDueIntervals() {
-        const elapsedMs = performance.now() - startedAtMs
+        if (response.writableEnded) return
+        const elapsedMs = clock.getMonotonicMs() - startedAtMs
         for (; intervalCount * FRAME_MS <= elapsedMs; intervalCount++) {
             const bytes = source.readInterval()
             if (faults.isSignalLost) continue
             queuedChunks.push(faults.packetLossRate > 0 ? dropPackets(bytes, faults.packetLossRate, getRandom) : bytes)
         }
         if (elapsedMs >= durationMs) {
-            clearInterval(timer)
             response.end()
         } else if (!faults.isStalled && elapsedMs >= nextSendAtMs) {
             for (const chunk of queuedChunks.splice(0)) response.write(chunk)
@@ -36,6 +37,5 @@ export function sendLiveStream(response, source, { faults, durationMs }) {
         }
     }
 
-    const timer = setInterval(sendDueIntervals, SEND_INTERVAL_MS)
-    response.on('close', () => clearInterval(timer))
+    startInterval(clock, sendDueIntervals, SEND_INTERVAL_MS, signal)
 }

@@ -1,4 +1,4 @@
-import { setTimeout as delay } from 'node:timers/promises'
+import { sleep, systemClock } from '../../../src/common/clock.js'
 import { createRange } from '../../../src/common/collection.js'
 import { MultiplexSource } from '../guide/multiplex-source.js'
 import { CaptureSource } from '../media/capture-source.js'
@@ -23,10 +23,10 @@ function sendRefusal(response, code) {
 
 /** An HDHomeRun tuner's HTTP interface. Tests change `faults` and `stations` while it runs. */
 export class SimulatedTuner {
-    constructor({ description, stations = [], apiPort = 80, streamPort = 5004 }) {
-        Object.assign(this, { description, stations, streamPort })
-        this.ports = [apiPort, streamPort]
-        this.epochMs = Date.now()
+    constructor({ description, stations = [], streamPort = 5004, clock = systemClock }) {
+        Object.assign(this, { description, stations, streamPort, clock })
+        this.ports = [80, streamPort]
+        this.epochMs = this.clock.getUtcMs()
         this.openStreams = new Set()
         this.faults = {
             refusalCode: null,
@@ -43,7 +43,7 @@ export class SimulatedTuner {
 
     /** The number of the frame that is on air now. */
     get liveFrameNumber() {
-        return Math.floor((Date.now() - this.epochMs) / FRAME_MS)
+        return Math.floor((this.clock.getUtcMs() - this.epochMs) / FRAME_MS)
     }
 
     disconnectStreams() {
@@ -113,8 +113,11 @@ export class SimulatedTuner {
     }
 
     async openStream(url, response) {
-        if (this.faults.tuneDelayMs > 0) await delay(this.faults.tuneDelayMs)
-        if (response.destroyed) return
+        const controller = new AbortController()
+        const { signal } = controller
+        response.on('close', () => controller.abort())
+        if (this.faults.tuneDelayMs > 0) await sleep(this.clock, this.faults.tuneDelayMs, signal)
+        if (signal.aborted) return
 
         const target = url.pathname.slice('/auto/'.length)
         const isMultiplex = target.startsWith('ch')
@@ -131,8 +134,8 @@ export class SimulatedTuner {
         response.on('close', () => this.openStreams.delete(stream))
         response.writeHead(200, { 'Content-Type': 'video/mpeg' }).flushHeaders()
 
-        const source = isMultiplex ? new MultiplexSource(stations, Date.now()) : this.createChannelSource(station)
+        const source = isMultiplex ? new MultiplexSource(stations, this.clock.getUtcMs()) : this.createChannelSource(station)
         const durationMs = Number(url.searchParams.get('duration') ?? Infinity) * 1000
-        sendLiveStream(response, source, { faults: this.faults, durationMs })
+        sendLiveStream(response, source, { faults: this.faults, durationMs, clock: this.clock, signal })
     }
 }

@@ -1,0 +1,64 @@
+import { TICKS_PER_MS } from '../../src/broadcast/media/pes.js'
+import { ADAPTATION_FIELD_FLAG, PACKET_SIZE } from '../../src/broadcast/packet.js'
+import { readUint32 } from '../../src/common/bytes.js'
+import { ControlIndex } from './decoder-protocol.js'
+
+const WAIT_INTERVAL_MS = 15
+// FFmpeg holds back its last frames until its input ends.
+const END_OF_INPUT_MARGIN_MS = 200
+const PROBE_READ_AHEAD_MS = 3000
+
+export function readPcrMs(bytes, offset) {
+    const hasPcr = bytes[offset + 3] & ADAPTATION_FIELD_FLAG && bytes[offset + 4] >= 7 && bytes[offset + 5] & 0x10
+    return hasPcr ? (2 * readUint32(bytes, offset + 6)) / TICKS_PER_MS : null
+}
+
+export function findFirstPcrMs(source, startOffset) {
+    const bytes = source.read(startOffset, 2000 * PACKET_SIZE)
+    for (let offset = 0; offset < bytes.length; offset += PACKET_SIZE) {
+        const pcrMs = readPcrMs(bytes, offset)
+        if (pcrMs !== null) return pcrMs
+    }
+    return bytes.length > 0 ? findFirstPcrMs(source, startOffset + bytes.length) : 0
+}
+
+/** Feeds FFmpeg as libVLC reads: by the PCR, at most `readAheadMs` ahead of the picture. */
+export class PacedInput {
+    constructor({ source, startOffset, readAheadMs, control }) {
+        Object.assign(this, { source, readAheadMs, control })
+        this.offset = startOffset
+        this.firstPcrMs = findFirstPcrMs(source, startOffset)
+        this.deliveredMs = 0
+        this.hasOutputStarted = false
+    }
+
+    get playedMs() {
+        return Atomics.load(this.control, ControlIndex.PLAYED_MS)
+    }
+
+    /** Blocks until packets are due. An empty result ends FFmpeg's input. */
+    readPackets(maxLength) {
+        while (!Atomics.load(this.control, ControlIndex.IS_STOPPED)) {
+            const bytes = this.source.read(this.offset, maxLength)
+            const dueLength = this.measureDuePackets(bytes)
+            this.offset += dueLength
+            if (dueLength > 0) return bytes.subarray(0, dueLength)
+
+            const isPlayedOut = this.hasOutputStarted && this.playedMs >= this.deliveredMs - END_OF_INPUT_MARGIN_MS
+            if (bytes.length < PACKET_SIZE && (!this.source.canGrow || isPlayedOut)) break
+            Atomics.wait(this.control, ControlIndex.IS_STOPPED, 0, WAIT_INTERVAL_MS)
+        }
+        return new Uint8Array(0)
+    }
+
+    measureDuePackets(bytes) {
+        const limitMs = this.playedMs + this.readAheadMs + (this.hasOutputStarted ? 0 : PROBE_READ_AHEAD_MS)
+        let length = 0
+        while (length + PACKET_SIZE <= bytes.length && this.deliveredMs <= limitMs) {
+            const pcrMs = readPcrMs(bytes, length)
+            if (pcrMs !== null) this.deliveredMs = pcrMs - this.firstPcrMs
+            length += PACKET_SIZE
+        }
+        return length
+    }
+}

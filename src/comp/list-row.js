@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native'
+import { AppText } from './app-text.js'
+import { colors, spacing } from './theme.js'
+import { Touchable } from './touchable.js'
+
+/** One screen-reader stop, labelled with its text unless `aria-label` is given. */
+export function ListRow({ title, titleColor, details = [], leading, trailing, ...touchableProps }) {
+    const detailLines = details.filter(Boolean)
+    return (
+        <Touchable
+            aria-label={[title, ...detailLines].join(', ').replaceAll(' · ', ', ')}
+            style={styles.row}
+            {...touchableProps}
+        >
+            {leading}
+            <View style={styles.text}>
+                <AppText variant="strong" color={titleColor} numberOfLines={2}>
+                    {title}
+                </AppText>
+                {detailLines.map((line, index) => (
+                    <AppText key={index} variant="detail" color="secondaryText">
+                        {line}
+                    </AppText>
+                ))}
+            </View>
+            {trailing}
+        </Touchable>
+    )
+}
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.medium,
+        padding: spacing.medium,
+        backgroundColor: colors.surface,
+    },
+    text: { flex: 1 },
+})

@@ -1,0 +1,32 @@
+import { useIsFocused } from '@react-navigation/native'
+import { useEffect, useRef, useState } from 'react'
+import { useSnapshot } from 'valtio'
+import { useHouseholdState, useServices } from '../../comp/services.js'
+
+function useFoundDeviceAnnouncements(devices) {
+    const { screenReader } = useServices()
+    const announcedIdsRef = useRef(new Set())
+    useEffect(() => {
+        for (const { id, name } of devices) {
+            if (!announcedIdsRef.current.has(id)) screenReader.announce(`Found ${name}`)
+            announcedIdsRef.current.add(id)
+        }
+    }, [screenReader, devices])
+}
+
+/** Searches while the screen is visible. iOS is inactive during its local-network prompt, so the search restarts after it. */
+export function useDeviceSearch() {
+    const { household } = useServices()
+    const { appState, network } = useHouseholdState()
+    const [search] = useState(() => household.createDeviceSearch())
+    const { devices, progress, isSearching, isInitialResultDue } = useSnapshot(search.state)
+    const shouldSearch = useIsFocused() && appState === 'active' && network.isOnLan
+    useFoundDeviceAnnouncements(devices)
+
+    useEffect(() => {
+        if (shouldSearch) search.start()
+        return () => search.stop()
+    }, [search, shouldSearch, network.ipAddress])
+
+    return { devices, progress, isSearching, isInitialResultDue, restartSearch: () => search.start() }
+}
