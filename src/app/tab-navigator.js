@@ -24,7 +24,11 @@ export function TabNavigator() {
                     key={name}
                     name={name}
                     component={component}
-                    options={{ title, tabBarIcon: ({ color }) => <Icon name={icon} color={color} /> }}
+                    options={{
+                        title,
+                        tabBarAccessibilityLabel: title,
+                        tabBarIcon: ({ color }) => <Icon name={icon} color={color} />,
+                    }}
                 />
             ))}
         </Tabs.Navigator>

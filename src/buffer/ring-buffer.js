@@ -7,6 +7,8 @@ const STORAGE_CHECK_INTERVAL_MS = 2000
 // A shorter cycle would wrap too often to play.
 const MIN_CYCLE_DURATION_MS = 6000
 const MAX_CONSECUTIVE_WRITE_FAILURES = 4
+// The last pictures of an open GOP follow the next keyframe, and libVLC drops the last two frames of a file.
+const CYCLE_OVERLAP_MS = 50
 
 /**
  * Writes blocks `{ chunks, timeMs, keyframeTimeMs }` to one file, wrapping to offset 0 at a keyframe when the budget
@@ -23,6 +25,7 @@ export class RingBuffer {
         this.isWriting = false
         this.pendingBlocks = []
         this.isAwaitingKeyframe = true
+        this.cycleTail = null
         this.gopStartPosition = 0
         this.lastStorageCheckMs = 0
         this.consecutiveFailureCount = 0
@@ -70,6 +73,7 @@ export class RingBuffer {
         // The operating system has cleared the cache directory.
         this.index = new RingIndex(this.capMs, { cycle: this.index.cycle + 1, endMs: this.index.endMs })
         this.isAwaitingKeyframe = true
+        this.cycleTail = null
         this.gopStartPosition = 0
         await this.file.close()
         await this.open()
@@ -88,14 +92,27 @@ export class RingBuffer {
         const { writeOffset } = index
         const cycleDurationMs = this.getCycleDurationMs(timeMs)
         if (writeOffset === 0 || !budget.shouldWrap({ writeOffset, fileSize: this.fileSize, cycleDurationMs })) return
-        // A file cannot shrink. Padding keeps the engine from playing on into an older cycle.
-        if (writeOffset < this.fileSize) await this.tryWrite(this.createPadding(this.fileSize - writeOffset), writeOffset)
+        this.cycleTail = { offset: writeOffset, endMs: timeMs + CYCLE_OVERLAP_MS }
         budget.recordCycleEnd(cycleDurationMs)
         index.startCycle()
     }
 
+    /** Repeats the first blocks of a cycle after the previous one, so that all of its last pictures can be decoded. */
+    async writeCycleTail(blocks) {
+        const tail = this.cycleTail
+        const chunks = blocks.filter((block) => block.timeMs < tail.endMs).flatMap((block) => block.chunks)
+        const endOffset = tail.offset + countBytes(chunks)
+        const isComplete = blocks.at(-1).timeMs >= tail.endMs
+        // A file cannot shrink. Padding keeps the engine from playing on into an older cycle.
+        if (isComplete) chunks.push(this.createPadding(Math.max(0, this.fileSize - endOffset)))
+
+        const writeError = await this.tryWrite(concatenateBytes(chunks), tail.offset)
+        this.cycleTail = isComplete || writeError ? null : { ...tail, offset: endOffset }
+    }
+
     async writeBlocks(blocks) {
         const { index } = this
+        if (this.cycleTail !== null) await this.writeCycleTail(blocks)
         const writeError = await this.tryWrite(concatenateBytes(blocks.flatMap((block) => block.chunks)), index.writeOffset)
         if (writeError === null) {
             this.consecutiveFailureCount = 0

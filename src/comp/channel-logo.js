@@ -4,7 +4,7 @@ import { createMonogram } from './format.js'
 import { colors, CORNER_RADIUS } from './theme.js'
 
 /** No device offers logos locally, so a channel's logo is a monogram of its name. */
-export function ChannelLogo({ name, size = 52 }) {
+export function ChannelLogo({ name, size }) {
     const textSize = { fontSize: size * 0.27, lineHeight: size * 0.4 }
     return (
         <View aria-hidden style={[styles.tile, { width: size, height: size }]}>

@@ -56,6 +56,11 @@ export function joinDetails(details) {
     return details.filter(Boolean).join(' · ')
 }
 
+/** Joins texts for a screen reader. Voice control needs the visible ones together and in their visible order. */
+export function createLabel(texts) {
+    return texts.filter(Boolean).join(', ').replaceAll(' · ', ', ')
+}
+
 /** A call sign or other short first word stays whole; otherwise the initials, or the first three letters. */
 export function createMonogram(name) {
     const words = name

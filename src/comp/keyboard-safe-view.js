@@ -1,10 +1,9 @@
 import { useState } from 'react'
-import { KeyboardAvoidingView, StyleSheet } from 'react-native'
-import { useSafeAreaFrame } from 'react-native-safe-area-context'
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions } from 'react-native'
 
 /** Fills a page below its header, and ends above the keyboard. Edge-to-edge Android does not resize the window for it. */
 export function KeyboardSafeView({ children }) {
-    const windowHeight = useSafeAreaFrame().height
+    const windowHeight = useWindowDimensions().height
     const [pageHeight, setPageHeight] = useState(windowHeight)
     return (
         <KeyboardAvoidingView

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import { AppText } from './app-text.js'
+import { createLabel } from './format.js'
 import { colors, spacing } from './theme.js'
 import { Touchable } from './touchable.js'
 
@@ -7,11 +8,7 @@ import { Touchable } from './touchable.js'
 export function ListRow({ title, titleColor, details = [], leading, trailing, ...touchableProps }) {
     const detailLines = details.filter(Boolean)
     return (
-        <Touchable
-            aria-label={[title, ...detailLines].join(', ').replaceAll(' · ', ', ')}
-            style={styles.row}
-            {...touchableProps}
-        >
+        <Touchable aria-label={createLabel([title, ...detailLines])} style={styles.row} {...touchableProps}>
             {leading}
             <View style={styles.text}>
                 <AppText variant="strong" color={titleColor} numberOfLines={2}>

@@ -1,8 +1,8 @@
 import { useEffect } from 'react'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { AppText } from './app-text.js'
 import { IconButton } from './icon-button.js'
 import { useModalFocus } from './screen-reader-hooks.js'
@@ -15,7 +15,7 @@ const DISMISS_DISTANCE = 60
 /** A panel that slides up over the video while it is mounted. Sideways it takes one side, so the picture stays visible. */
 export function Sheet({ title, openerRef, onClose, children }) {
     const insets = useSafeAreaInsets()
-    const { width, height } = useSafeAreaFrame()
+    const { width, height } = useWindowDimensions()
     const titleRef = useModalFocus(openerRef)
     // Reanimated skips timing animations when the system's reduced-motion setting is on.
     const offsetY = useSharedValue(SLIDE_DISTANCE)

@@ -5,7 +5,7 @@ import { DeviceError, DeviceErrorCode, getDeviceErrorCode } from '../common/devi
 import { describeEndpoint, listAddressEndpoints } from './endpoint.js'
 import { DEFAULT_TIMEOUT_MS } from './http-client.js'
 
-// A tuner may answer on several ports, so the most likely endpoint is tried first, alone.
+// A tuner may answer on several ports, so its main port is tried first, alone.
 const SECONDARY_ENDPOINT_DELAY_MS = 300
 const NO_RESPONSE_CODES = [DeviceErrorCode.TIMEOUT, DeviceErrorCode.UNREACHABLE, DeviceErrorCode.ABORTED]
 
@@ -16,7 +16,7 @@ export async function findDevicesAtAddress(http, address, { kind, signal }) {
     const errors = []
 
     async function tryEndpoint(endpoint, index) {
-        const delayMs = index === 0 ? 0 : SECONDARY_ENDPOINT_DELAY_MS
+        const delayMs = endpoint.port === (address.port ?? 80) ? 0 : SECONDARY_ENDPOINT_DELAY_MS
         if (delayMs > 0) await sleep(http.clock, delayMs, controller.signal)
         try {
             const options = { signal: controller.signal, timeoutMs: DEFAULT_TIMEOUT_MS - delayMs }

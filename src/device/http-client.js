@@ -44,10 +44,15 @@ class RequestScope {
         }
         Object.assign(this, { url, timeoutMs, hasTimedOut: false })
         this.controller = createChildAbortController(signal)
+        // In two halves, so that a long render cannot expire a request whose response is already waiting.
         this.cancelTimeout = clock.startTimeout(() => {
-            this.hasTimedOut = true
-            this.controller.abort()
-        }, timeoutMs)
+            this.cancelTimeout = clock.startTimeout(() => this.handleTimeout(), timeoutMs / 2)
+        }, timeoutMs / 2)
+    }
+
+    handleTimeout() {
+        this.hasTimedOut = true
+        this.controller.abort()
     }
 
     end() {

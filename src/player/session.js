@@ -54,8 +54,8 @@ export function createInitialSessionFields() {
 
 /** Pages read snapshots of this; only src/player writes it. */
 export function createSession() {
-    return proxy({
-        ...createInitialSessionFields(),
+    // No spread in this literal: the phone's Babel preset would compile it to Object.assign, which flattens the getters.
+    const session = proxy({
         captionsOn: false,
         // The video view to render: `{ key, engine, isCovered, props }`.
         video: null,
@@ -81,6 +81,7 @@ export function createSession() {
             return laterGaps.reduce((delayMs, gap) => delayMs + gap.missedMs, this.behindLiveMs)
         },
     })
+    return Object.assign(session, createInitialSessionFields())
 }
 
 export function showNotice(session, code, details = {}) {

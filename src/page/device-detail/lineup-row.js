@@ -2,7 +2,7 @@ import { memo, useRef, useState } from 'react'
 import { AppText } from '../../comp/app-text.js'
 import { Button } from '../../comp/button.js'
 import { Dialog } from '../../comp/dialog.js'
-import { formatChannelName } from '../../comp/format.js'
+import { createLabel, formatChannelName } from '../../comp/format.js'
 import { Icon } from '../../comp/icon.js'
 import { ListRow } from '../../comp/list-row.js'
 import { useServices } from '../../comp/services.js'
@@ -34,7 +34,7 @@ export const LineupRow = memo(function LineupRow({ channel }) {
         return (
             <ListRow
                 role="switch"
-                aria-label={`${title}, favourite`}
+                aria-label={createLabel([title, tagText, 'favourite'])}
                 aria-checked={channel.isFavorite}
                 title={title}
                 trailing={
@@ -50,7 +50,7 @@ export const LineupRow = memo(function LineupRow({ channel }) {
         <>
             <ListRow
                 ref={rowRef}
-                aria-label={`${title}, Protected`}
+                aria-label={createLabel([title, tagText])}
                 title={title}
                 titleColor="secondaryText"
                 trailing={renderTrailing(tagText, 'lock', colors.secondaryText)}

@@ -3,7 +3,7 @@ import { memo } from 'react'
 import { StyleSheet } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import { AppText } from '../../comp/app-text.js'
-import { formatChannelName, formatTimeRange, formatTitle } from '../../comp/format.js'
+import { createLabel, formatChannelName, formatTimeRange, formatTitle } from '../../comp/format.js'
 import { colors, spacing } from '../../comp/theme.js'
 import { Touchable } from '../../comp/touchable.js'
 import { Route } from '../routes.js'
@@ -28,7 +28,7 @@ export const ProgrammeCell = memo(function ProgrammeCell({ channel, programme, i
 
     return (
         <Touchable
-            aria-label={[formatChannelName(channel), title, timeRange].filter(Boolean).join(', ')}
+            aria-label={createLabel([formatChannelName(channel), title, timeRange])}
             style={[
                 styles.cell,
                 { left, width: Math.max(1, width - CELL_GAP), backgroundColor: isOnAir ? colors.panel : colors.surface },

@@ -1,5 +1,4 @@
-import { StyleSheet, View } from 'react-native'
-import { useSafeAreaFrame } from 'react-native-safe-area-context'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { CAPTION_COLUMN_COUNT, CAPTION_ROW_COUNT } from '../../common/caption-grid.js'
 import { CaptionText } from '../../comp/caption-text.js'
 import { useHouseholdState, useSession } from '../../comp/services.js'
@@ -13,7 +12,7 @@ const PICTURE_MARGIN_FRACTION = 0.06
 export function CaptionLayer({ overlayInsets }) {
     const { captionRows } = useSession()
     const { captionStyle } = useHouseholdState().settings
-    const { width, height } = useSafeAreaFrame()
+    const { width, height } = useWindowDimensions()
     if (captionRows.length === 0) return null
 
     const pictureHeight = Math.min(height, width / PICTURE_ASPECT_RATIO)

@@ -1,6 +1,5 @@
 import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { useSafeAreaFrame } from 'react-native-safe-area-context'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSession } from '../../comp/services.js'
 import { spacing } from '../../comp/theme.js'
 import { BufferBar } from './buffer-bar.js'
@@ -14,7 +13,7 @@ const MIN_INLINE_LABELS_WIDTH = 800
 
 export function PlaybackControls({ onDragStart, onDragEnd, ...toolbarProps }) {
     const { hasStarted, playheadMs, activeSkip } = useSession()
-    const { width } = useSafeAreaFrame()
+    const { width } = useWindowDimensions()
     const [dragTimeMs, setDragTimeMs] = useState(null)
     const positionMs = dragTimeMs ?? activeSkip?.targetMs ?? playheadMs
     const isToolbarInline = width >= MIN_INLINE_TOOLBAR_WIDTH

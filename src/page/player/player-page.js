@@ -1,7 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native'
 import { useEffect, useRef, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { useSafeAreaFrame } from 'react-native-safe-area-context'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useControls, useServices, useSession } from '../../comp/services.js'
 import { colors } from '../../comp/theme.js'
 import { DiscardBufferDialog } from './discard-buffer-dialog.js'
@@ -15,7 +14,7 @@ export function PlayerPage({ navigation }) {
     const { keepScreenAwake } = useServices()
     const controls = useControls()
     const isOpen = useSession().state !== 'idle'
-    const { width, height } = useSafeAreaFrame()
+    const { width, height } = useWindowDimensions()
     const [openSheet, setOpenSheet] = useState(null)
     const quickGuideButtonRef = useRef(null)
     const tracksButtonRef = useRef(null)

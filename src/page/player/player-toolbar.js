@@ -12,7 +12,7 @@ export function PlayerToolbar({ isInline, quickGuideButtonRef, tracksButtonRef, 
     const hasPreviousChannel = findChannel(state, state.settings.previousChannelId) !== undefined
     const hasCaptions = captionTracks.length > 0
     const isLiveChannel = recording === null
-    const swipeUp = Gesture.Pan().runOnJS(true).enabled(isLiveChannel).activeOffsetY(-20).onStart(onOpenQuickGuide)
+    const swipeUp = Gesture.Pan().runOnJS(true).enabled(isLiveChannel).activeOffsetY(-20).onEnd(onOpenQuickGuide)
 
     return (
         <GestureDetector gesture={swipeUp}>

@@ -1,5 +1,6 @@
 import { DeviceStatus } from '../../common/device.js'
 import { AppText } from '../../comp/app-text.js'
+import { createLabel } from '../../comp/format.js'
 import { ListRow } from '../../comp/list-row.js'
 import { DeviceIcon } from '../shared/device-icon.js'
 import { describeDevice, describeDeviceStatus } from '../shared/device-text.js'
@@ -8,7 +9,7 @@ export function SavedDeviceRow({ device, onPress }) {
     const statusText = describeDeviceStatus(device)
     return (
         <ListRow
-            aria-label={`${device.name}, ${statusText}, ${device.ip}`}
+            aria-label={createLabel([device.name, describeDevice(device), statusText])}
             title={device.name}
             details={[describeDevice(device)]}
             leading={<DeviceIcon device={device} />}

@@ -7,6 +7,8 @@ import { INITIAL_REFILL_BYTES, MIN_OPEN_FILE_BYTES, VlcReadCache } from './vlc-r
 const SEEK_WRITE_DELAY_MS = 120
 // libVLC takes the fraction as a 32-bit float; rounding up would pass the keyframe's first packet.
 const FRACTION_PRECISION = 2 ** -23
+// Data keeps arriving while the first engine opens, so it may be mounted this much early.
+const MIN_ENGINE_OPEN_MS = 150
 const CYCLE_END_TIMEOUT_MS = 700
 const ENGINE_TIMEOUT_MS = 5000
 const MAX_CONSECUTIVE_FAILURES = 3
@@ -123,7 +125,8 @@ export class RingController {
         // A paused playhead is evicted again at every keyframe, so the engine follows only on resume.
         if (this.isPaused && this.pendingSeek.isEviction) return
         const keyframe = buffer.index.findKeyframe(this.pendingSeek.timeMs)
-        if (keyframe.timeMs > this.liveEdgeMs || buffer.fileSize < MIN_OPEN_FILE_BYTES) return
+        const latestStartMs = this.liveEdgeMs + (this.hasStarted ? 0 : MIN_ENGINE_OPEN_MS)
+        if (keyframe.timeMs > latestStartMs || buffer.fileSize < MIN_OPEN_FILE_BYTES) return
 
         if (this.canSeekWithoutReopening(keyframe)) {
             if (!this.engine.isReady || buffer.isWriting) return

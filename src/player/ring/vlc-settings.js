@@ -1,7 +1,7 @@
 // The measurements behind these values are in docs/playback.md.
 
 // How much video the decoders hold ahead of the picture.
-const EFFECTIVE_CACHING_MS = 300
+const EFFECTIVE_CACHING_MS = 240
 // libVLC reads this much further ahead than its caching value.
 const EXTRA_READ_AHEAD_MS = 130
 // libVLC also needs a fixed number of bytes ahead of it (see vlc-read-cache.js). At 3 Mb/s they take 0.4 s to arrive;

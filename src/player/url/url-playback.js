@@ -8,9 +8,8 @@ import { VideoEngine } from '../video-binding.js'
 import { probeRecording } from './recording-probe.js'
 import { UrlSeeker } from './url-seeker.js'
 
-const VLC_OPTIONS = ['--ts-seek-percent', '--network-caching=1500']
-// How far libVLC's reported time is ahead of its picture.
-const VLC_TIME_OFFSET_MS = 0
+const VLC_CACHING_MS = 1500
+const VLC_OPTIONS = ['--ts-seek-percent', `--network-caching=${VLC_CACHING_MS}`]
 const WATCHDOG_INTERVAL_MS = 250
 const BUFFERING_THRESHOLD_MS = 2000
 const PROGRESS_TIMEOUT_MS = 20_000
@@ -21,7 +20,7 @@ const END_SEEK_MARGIN_MS = 3000
 export class UrlPlayback {
     constructor({ recording, signal, session, trackSelector, videoBinding, vlcProfile, deviceClient, clock }) {
         Object.assign(this, { recording, signal, session, trackSelector, videoBinding, vlcProfile, deviceClient, clock })
-        this.seeker = new UrlSeeker({ videoBinding, clock })
+        this.seeker = new UrlSeeker({ videoBinding, clock, readAheadMs: recording.hlsUrl ? 0 : VLC_CACHING_MS })
         this.openController = null
         this.isEngineReady = false
         this.hasEnded = false
@@ -148,10 +147,9 @@ export class UrlPlayback {
         this.lastProgressAtMs = this.clock.getMonotonicMs()
         this.lastFraction = fraction
 
-        const playheadMs = Math.round(Math.max(0, this.recording.hlsUrl ? timeMs : timeMs - VLC_TIME_OFFSET_MS))
         const durationMs = this.recording.hlsUrl ? timeMs / fraction : (this.finalDurationMs ?? timeMs / fraction)
-        this.seeker.handlePosition(position, playheadMs, durationMs)
-        if (!this.seeker.isSeeking) session.playheadMs = playheadMs
+        this.seeker.handlePosition(position, durationMs)
+        if (!this.seeker.isSeeking) session.playheadMs = Math.round(timeMs)
         session.liveEdgeMs = Math.max(Math.round(durationMs), session.playheadMs)
         this.applyEngineState()
     }

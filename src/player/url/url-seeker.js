@@ -7,8 +7,9 @@ const MAX_SEEK_ATTEMPTS = 5
 
 /** Seeks a recording by byte fraction, and repeats the seek with a better estimate until it lands near its target. */
 export class UrlSeeker {
-    constructor({ videoBinding, clock }) {
-        Object.assign(this, { videoBinding, clock })
+    /** An engine reports the time of its picture, but the fraction of its read position, which is `readAheadMs` later. */
+    constructor({ videoBinding, clock, readAheadMs }) {
+        Object.assign(this, { videoBinding, clock, readAheadMs })
         this.seekTable = new SeekTable()
         this.activeSeek = null
     }
@@ -27,14 +28,13 @@ export class UrlSeeker {
         this.videoBinding.seek(this.seekTable.estimateFraction(this.activeSeek.targetMs, durationMs))
     }
 
-    /** `playheadMs` is the time of the picture that goes with `position`. */
-    handlePosition(position, playheadMs, durationMs) {
+    handlePosition({ fraction, timeMs }, durationMs) {
         const { activeSeek } = this
         if (activeSeek && this.clock.getMonotonicMs() - activeSeek.sentAtMs < STALE_EVENT_WINDOW_MS) return
-        this.seekTable.addSample(position)
+        this.seekTable.addSample({ fraction, timeMs: timeMs + this.readAheadMs })
         if (activeSeek === null) return
 
-        const hasMissed = Math.abs(playheadMs - activeSeek.targetMs) > SEEK_TOLERANCE_MS
+        const hasMissed = Math.abs(timeMs - activeSeek.targetMs) > SEEK_TOLERANCE_MS
         if (hasMissed && activeSeek.attemptCount < MAX_SEEK_ATTEMPTS) this.sendSeek(durationMs)
         else this.activeSeek = null
     }
