@@ -14,7 +14,7 @@ export function parseGatewayPath(requestPath) {
     return new URL(`http://${requestPath.slice(GATEWAY_PATH_PREFIX.length)}`)
 }
 
-function rejectOnAbort(signal) {
+export function rejectOnAbort(signal) {
     return new Promise((_, reject) => {
         signal.throwIfAborted()
         signal.addEventListener('abort', () => reject(signal.reason))

@@ -1,3 +1,5 @@
+import { preloadDecoders } from './decoder-pool.js'
+
 const worker = new Worker('/static/dev/worker/file-worker.js', { type: 'module' })
 
 function callWorker(operation, ...operationArguments) {
@@ -22,6 +24,8 @@ export const originPrivateFiles = {
     removeAllFiles: () => callWorker('removeAllFiles'),
 
     async createFile(baseName) {
+        // A new file means that a video view is about to need a decoder.
+        preloadDecoders()
         // Another tab, or a decoder that is still closing, may hold a file of the same name.
         const fileName = `${crypto.randomUUID()}-${baseName}`
         await callWorker('createFile', fileName)

@@ -1,19 +1,11 @@
 import { spawn } from 'node:child_process'
-import { createRequire } from 'node:module'
 import path from 'node:path'
 import { setTimeout as delay } from 'node:timers/promises'
 import { PROJECT_DIRECTORY } from '../../script/command-line.js'
+import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '../../script/expo-cli.js'
 import { startHttpServer } from '../simulator/http-server.js'
+import { proxyRequest } from './http-proxy.js'
 
-export const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli')
-// Without the headless flag Expo advertises itself over Bonjour and downloads DevTools.
-export const EXPO_ENVIRONMENT = {
-    ...process.env,
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
-    EXPO_UNSTABLE_HEADLESS: '1',
-    BROWSER: 'none',
-}
 export const DEV_PROJECT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev')
 
 async function findFreePort() {
@@ -21,6 +13,11 @@ async function findFreePort() {
     const { port } = server.address()
     close()
     return port
+}
+
+export function proxyToBundler(bundlerOrigin, request, response) {
+    const onConnectionError = () => response.writeHead(502).end()
+    proxyRequest(request, response, { targetUrl: bundlerOrigin + request.url, headers: request.headers, onConnectionError })
 }
 
 /** Starts Metro for dev/ on loopback, and resolves to its origin once the first bundle is built. It stops with this process. */

@@ -22,6 +22,7 @@ export function startDevServer({ network, port, sendAppFile }) {
         if (pathname.startsWith(GATEWAY_PATH_PREFIX) && request.method === 'GET')
             await network.handleGatewayRequest(request, response)
         else if (pathname === '/phone-address') response.end(network.phoneAddress)
+        else if (pathname === '/hostnames') response.end(JSON.stringify([...network.hostsByName.keys()]))
         else if (staticPath) sendStaticFile(response, PROJECT_DIRECTORY, staticPath)
         else sendAppFile(request, response, pathname)
     }

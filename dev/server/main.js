@@ -3,9 +3,9 @@ import { resolveArgumentPath, runCommand, UsageError } from '../../script/comman
 import { inspectCapture } from '../../script/inspect-capture.js'
 import { createSimulatedHome } from '../simulator/simulated-home.js'
 import { createCaptureStation } from '../simulator/stations.js'
-import { startBundler } from './bundler.js'
+import { proxyToBundler, startBundler } from './bundler.js'
 import { startDevServer } from './dev-server.js'
-import { proxyRequest, proxyUpgrade } from './http-proxy.js'
+import { proxyUpgrade } from './http-proxy.js'
 import { createRealTunerNetwork } from './real-tuner-network.js'
 
 const USAGE = 'npm run dev -- [--port N] [--capture FILE | --tuner ADDRESS]'
@@ -40,12 +40,7 @@ await runCommand(USAGE, { options: OPTIONS, positionalCount: 0 }, async ({ value
     const bundlerOriginPromise = startBundler()
 
     async function sendAppFile(request, response) {
-        const targetUrl = (await bundlerOriginPromise) + request.url
-        proxyRequest(request, response, {
-            targetUrl,
-            headers: request.headers,
-            onConnectionError: () => response.writeHead(502).end(),
-        })
+        proxyToBundler(await bundlerOriginPromise, request, response)
     }
 
     const bundlerOrigin = await bundlerOriginPromise.finally(() => server.unref())

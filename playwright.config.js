@@ -1,0 +1,19 @@
+import { defineConfig } from '@playwright/test'
+import { CHROMIUM_LAUNCH_OPTIONS, PHONE_CONTEXT_OPTIONS } from './test/browser/support/chromium.js'
+
+export default defineConfig({
+    testDir: 'test/browser',
+    globalSetup: './test/browser/support/start-bundler.js',
+    fullyParallel: true,
+    // The tests mostly wait for video to play in real time.
+    workers: 3,
+    timeout: 120_000,
+    expect: { timeout: 15_000 },
+    reporter: 'list',
+    use: {
+        ...PHONE_CONTEXT_OPTIONS,
+        launchOptions: CHROMIUM_LAUNCH_OPTIONS,
+        actionTimeout: 20_000,
+        screenshot: 'only-on-failure',
+    },
+})
