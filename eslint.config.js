@@ -53,7 +53,7 @@ function createLayerConfig([layer, allowedLayers]) {
 }
 
 export default [
-    { ignores: ['android/', 'ios/', 'dist/', '**/.expo/', 'test-results/'] },
+    { ignores: ['android/', 'ios/', '**/dist/', '**/.expo/', 'test-results/'] },
     js.configs.recommended,
     {
         languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },

@@ -1,13 +1,13 @@
 // Regenerates dev/clip/*.mpegts with the system's ffmpeg: node script/make-clips.js
 
-import { mkdirSync, mkdtempSync, rmSync } from 'node:fs'
-import { tmpdir } from 'node:os'
+import { mkdirSync } from 'node:fs'
 import path from 'node:path'
 import { AUDIO_CLIPS, FRAME_CODE_CELL_COUNT, getClipPath, VIDEO_CLIPS } from '../dev/simulator/media/clip-catalog.js'
 import { createRange } from '../src/common/collection.js'
 import { SCENES } from './clip-scenes.js'
 import { PROJECT_DIRECTORY } from './command-line.js'
 import { renderSvg, runFfmpeg } from './ffmpeg.js'
+import { createTemporaryDirectory } from './temporary-directory.js'
 
 const FONT_PATH = path.join(PROJECT_DIRECTORY, 'assets', 'font', 'ibm-plex-sans-semibold.ttf')
 const AUDIO_FRAME_COUNT = 1001
@@ -73,8 +73,7 @@ function makeAudioClip() {
     ])
 }
 
-const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'rooftop-clips-'))
+const temporaryDirectory = createTemporaryDirectory()
 mkdirSync(path.dirname(getClipPath('audio')), { recursive: true })
 makeAudioClip()
 for (const [clipName, clip] of Object.entries(VIDEO_CLIPS)) makeVideoClip(clipName, clip, temporaryDirectory)
-rmSync(temporaryDirectory, { recursive: true })
