@@ -11,6 +11,16 @@ function isSyncOffset(bytes, offset) {
     return true
 }
 
+// Hot path. The constants are copied because Metro compiles each use of an import to a getter call.
+function findRunEnd(bytes, startOffset) {
+    const packetSize = PACKET_SIZE
+    const syncByte = SYNC_BYTE
+    const lastPacketOffset = bytes.length - packetSize
+    let offset = startOffset
+    while (offset <= lastPacketOffset && bytes[offset] === syncByte) offset += packetSize
+    return offset
+}
+
 /** Turns chunks of any size into runs of whole packets, reported as `onPackets(bytes, startOffset, endOffset)`. */
 export class PacketAligner {
     constructor(onPackets) {
@@ -50,9 +60,7 @@ export class PacketAligner {
     /** Returns the bytes after a loss of sync, or null if the whole chunk was consumed. */
     emitPackets(chunk) {
         const startOffset = this.partialLength > 0 ? this.fillPartialPacket(chunk) : 0
-        const lastPacketOffset = chunk.length - PACKET_SIZE
-        let endOffset = startOffset
-        while (endOffset <= lastPacketOffset && chunk[endOffset] === SYNC_BYTE) endOffset += PACKET_SIZE
+        const endOffset = findRunEnd(chunk, startOffset)
         if (endOffset > startOffset) this.onPackets(chunk, startOffset, endOffset)
         if (endOffset === chunk.length) return null
 

@@ -14,6 +14,8 @@ import { listSubnetAddresses } from './subnet.js'
 export const MAX_CONCURRENT_PROBES = 56
 const SHORT_TIMEOUT_MS = 300
 const LONG_TIMEOUT_MS = 1500
+// When the phone blocks local requests they all fail at once, and every address seems to exist.
+const MAX_EXISTING_HOST_COUNT = 254
 // The second pass is longer, but rarely finds anything.
 const FIRST_PASS_PROGRESS = 0.7
 
@@ -68,7 +70,7 @@ export async function discoverDevices(http, options) {
 
     // A host that answered or refused on port 80 exists, so its other ports are worth a longer timeout.
     const addresses = [...ownSubnetAddresses, ...adjacentAddresses]
-    const existingAddresses = addresses.filter((ip) => !timedOutAddresses.has(ip))
+    const existingAddresses = addresses.filter((ip) => !timedOutAddresses.has(ip)).slice(0, MAX_EXISTING_HOST_COUNT)
     const secondPassEndpoints = [
         ...existingAddresses.flatMap((ip) => [...listDvrEndpoints(ip), ...listBridgeEndpoints(ip)]),
         ...addresses.filter((ip) => timedOutAddresses.has(ip)).map(createTunerEndpoint),

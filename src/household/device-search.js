@@ -1,6 +1,4 @@
 import { proxy, ref } from 'valtio/vanilla'
-import { DeviceStatus } from '../common/device.js'
-import { findDevice } from './household-state.js'
 
 // The first pass over a /22 takes about 8.5 s. After this, an empty result is shown while the scan continues.
 const INITIAL_RESULT_TIMEOUT_MS = 9000
@@ -10,8 +8,8 @@ const DEFAULT_OWN_ADDRESS = '192.168.1.1'
 
 /** One screen's search for devices. */
 export class DeviceSearch {
-    constructor({ state: householdState, deviceStore, deviceClient, clock }) {
-        Object.assign(this, { householdState, deviceStore, deviceClient, clock })
+    constructor({ state: householdState, deviceStore, deviceRelocator, deviceClient, clock }) {
+        Object.assign(this, { householdState, deviceStore, deviceRelocator, deviceClient, clock })
         this.state = proxy({ devices: ref([]), progress: 0, isSearching: true, isInitialResultDue: false })
         this.controller = null
     }
@@ -20,6 +18,7 @@ export class DeviceSearch {
     async start() {
         this.stop()
         const { state, householdState } = this
+        this.deviceRelocator.setSuspended(true)
         this.controller = new AbortController()
         const { signal } = this.controller
         Object.assign(state, { devices: ref([]), progress: 0, isSearching: true, isInitialResultDue: false })
@@ -35,18 +34,19 @@ export class DeviceSearch {
                 if (!signal.aborted) state.progress = Math.floor(progress * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT
             },
         })
-        cancelTimeout()
-        if (!signal.aborted) Object.assign(state, { isSearching: false, isInitialResultDue: true })
+        if (signal.aborted) return
+        this.stop()
+        Object.assign(state, { isSearching: false, isInitialResultDue: true })
     }
 
     stop() {
         this.controller?.abort()
+        this.deviceRelocator.setSuspended(false)
     }
 
     addResult(description) {
         const descriptionsById = new Map([...this.state.devices, description].map((device) => [device.id, device]))
         this.state.devices = ref([...descriptionsById.values()])
-        if (findDevice(this.householdState, description.id)?.status === DeviceStatus.OFFLINE)
-            this.deviceStore.markOnline(description)
+        this.deviceStore.markFound(description)
     }
 }

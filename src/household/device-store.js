@@ -45,6 +45,11 @@ export class DeviceStore {
         }
     }
 
+    /** A scan result updates only an offline device, because two bridges can share one id. */
+    markFound(description) {
+        if (findDevice(this.state, description.id)?.status === DeviceStatus.OFFLINE) this.markOnline(description)
+    }
+
     markOffline(deviceId) {
         const device = findDevice(this.state, deviceId)
         if (device?.status !== DeviceStatus.ONLINE) return

@@ -1,6 +1,7 @@
 import { DeviceKind } from '../common/device.js'
 import { ChannelStore } from './channel-store.js'
 import { DeviceMonitor } from './device-monitor.js'
+import { DeviceRelocator } from './device-relocator.js'
 import { DeviceSearch } from './device-search.js'
 import { DeviceStore } from './device-store.js'
 import { GuidePlanner } from './guide/guide-planner.js'
@@ -20,8 +21,9 @@ export class Household {
         const guideStore = new GuideStore({ state, storage, clock })
         const guidePlanner = new GuidePlanner({ state, storage, clock })
         Object.assign(this, { state, storage, channelStore, deviceStore, guideStore, guidePlanner, deviceClient, clock })
-        this.deviceMonitor = new DeviceMonitor({ state, deviceStore, deviceClient, clock })
-        this.guideScheduler = new GuideScheduler({ state, guideStore, guidePlanner, channelStore, deviceClient, clock })
+        this.deviceRelocator = new DeviceRelocator(this)
+        this.deviceMonitor = new DeviceMonitor(this)
+        this.guideScheduler = new GuideScheduler(this)
         this.pollingController = null
     }
 
@@ -96,7 +98,7 @@ export class Household {
     removeDevice(deviceId) {
         this.deviceStore.removeDevice(deviceId)
         this.handleLineupChange(deviceId)
-        this.guideStore.saveChanges()
+        this.guideStore.saveGuide()
         const keepIfSaved = (channelId) => findChannel(this.state, channelId)?.id ?? null
         const { lastChannelId, previousChannelId } = this.state.settings
         this.updateSettings({ lastChannelId: keepIfSaved(lastChannelId), previousChannelId: keepIfSaved(previousChannelId) })

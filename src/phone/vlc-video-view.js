@@ -50,7 +50,8 @@ export function VlcVideoView({
     }, [paused])
 
     // The wrapper sends this twice for media of unknown length.
-    function handleFirstPlay() {
+    function handleFirstPlay(mediaInfo) {
+        onTracks(convertTracks(mediaInfo.tracks))
         if (engineRef.current.isReady) return
         engineRef.current.isReady = true
         onReady()

@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events'
 import { createGatewayFetch } from '../../dev/gateway.js'
 import { startHttpServer } from '../../dev/simulator/http-server.js'
 import { createSimulatedHome, HOME_ADDRESSES } from '../../dev/simulator/simulated-home.js'
@@ -8,6 +9,9 @@ import { Household } from '../../src/household/household.js'
 import { FakeClock } from './fake-clock.js'
 import { createInProcessFetch } from './in-process-fetch.js'
 import { MemoryStorage } from './memory-storage.js'
+
+// Every pending probe of a discovery listens to its one signal, which Node would report as a leak.
+setMaxListeners(100)
 
 /** The simulated home on real loopback HTTP and the real clock, until `context` ends. */
 export async function startHttpHome(context) {

@@ -5,6 +5,8 @@ import { VISUALLY_IMPAIRED_BSMOD } from '../table/pmt-track.js'
 import { BitReader } from './bit-reader.js'
 import { extractPesData } from './pes.js'
 
+// A layout changes only between programmes, so one PES packet in this many is checked.
+const LAYOUT_CHECK_INTERVAL = 16
 const AC3_SYNC_WORD = 0x0b77
 const MAX_AC3_BSID = 10
 const CHANNEL_COUNTS_BY_ACMOD = [2, 1, 2, 3, 3, 4, 4, 5]
@@ -64,6 +66,7 @@ function parseHeaderAt(data, offset, format) {
 /** Reads the channel layout of one audio track. */
 export class AudioLayoutReader {
     constructor() {
+        this.pesCount = 0
         this.layout = null
         this.unconfirmedLayout = null
     }
@@ -71,7 +74,8 @@ export class AudioLayoutReader {
     /** Returns the latest `{ channelCount, isDescription? }`, or null while it is unknown. */
     readLayout(packets, dataOffset, codec) {
         const format = FRAME_FORMATS_BY_CODEC[codec]
-        if (format === undefined) return null
+        const isCheckDue = this.layout === null || this.pesCount++ % LAYOUT_CHECK_INTERVAL === 0
+        if (format === undefined || !isCheckDue) return this.layout
         this.layout = parseHeaderAt(packets, dataOffset, format) ?? this.layout
         this.layout ??= this.findUnalignedLayout(extractPesData(packets, dataOffset), format)
         return this.layout

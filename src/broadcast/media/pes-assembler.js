@@ -68,18 +68,23 @@ export class PesAssembler {
     findRunEnd(bytes, packetOffset, endOffset) {
         const pidHighByte = bytes[packetOffset + 1] & ~PAYLOAD_UNIT_START_FLAG
         const pidLowByte = bytes[packetOffset + 2]
+        // Local copies, because Metro compiles each use of an import to a getter call.
+        const packetSize = PACKET_SIZE
+        const payloadFlag = PAYLOAD_FLAG
+        const counterMask = CONTINUITY_COUNTER_MASK
+
         let counter = this.continuity.lastCounter + 1
-        let offset = packetOffset + PACKET_SIZE
+        let offset = packetOffset + packetSize
         while (
             offset < endOffset &&
-            bytes[offset + 3] === (PAYLOAD_FLAG | (counter & CONTINUITY_COUNTER_MASK)) &&
+            bytes[offset + 3] === (payloadFlag | (counter & counterMask)) &&
             bytes[offset + 2] === pidLowByte &&
             bytes[offset + 1] === pidHighByte
         ) {
             counter++
-            offset += PACKET_SIZE
+            offset += packetSize
         }
-        this.continuity.lastCounter = (counter - 1) & CONTINUITY_COUNTER_MASK
+        this.continuity.lastCounter = (counter - 1) & counterMask
         return offset
     }
 

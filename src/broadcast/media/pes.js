@@ -1,6 +1,6 @@
 // PES packet header: ISO/IEC 13818-1, 2.4.3.6. `packets` is one PES packet, still in its transport stream packets.
 
-import { readUint16, readUint24 } from '../../common/bytes.js'
+import { readUint24 } from '../../common/bytes.js'
 import { getPayloadOffset, PACKET_SIZE } from '../packet.js'
 
 export const TICKS_PER_MS = 90
@@ -8,6 +8,7 @@ export const TICKS_PER_MS = 90
 export const TIMESTAMP_MODULUS = 2 ** 33
 
 export const PES_PREFIX_SIZE = 6
+const LOW_BITS_MODULUS = 2 ** 30
 const FIXED_HEADER_SIZE = 9
 const TIMESTAMP_SIZE = 5
 const PTS_FLAG = 0x80
@@ -15,12 +16,14 @@ const DTS_FLAG = 0x40
 
 function readTimestamp(bytes, offset) {
     const highBits = (bytes[offset] >> 1) & 0x07
-    return highBits * 2 ** 30 + (readUint16(bytes, offset + 1) >> 1) * 2 ** 15 + (readUint16(bytes, offset + 3) >> 1)
+    const lowBits =
+        (bytes[offset + 1] << 22) | ((bytes[offset + 2] >> 1) << 15) | (bytes[offset + 3] << 7) | (bytes[offset + 4] >> 1)
+    return highBits * LOW_BITS_MODULUS + lowBits
 }
 
 function writeTimestamp(bytes, offset, ticks) {
-    const highBits = Math.floor((ticks % TIMESTAMP_MODULUS) / 2 ** 30)
-    const lowBits = ticks % 2 ** 30
+    const highBits = Math.floor((ticks % TIMESTAMP_MODULUS) / LOW_BITS_MODULUS)
+    const lowBits = ticks % LOW_BITS_MODULUS
     bytes[offset] = (bytes[offset] & 0xf0) | (highBits << 1) | 1
     bytes[offset + 1] = lowBits >> 22
     bytes[offset + 2] = (lowBits >> 14) | 1

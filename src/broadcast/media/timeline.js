@@ -4,11 +4,14 @@ const MAX_BACKWARD_STEP_TICKS = 500 * TICKS_PER_MS
 const MAX_FORWARD_STEP_TICKS = 1500 * TICKS_PER_MS
 // A track that is further than this from the others runs on another time base.
 const MAX_TRACK_SKEW_TICKS = 10_000 * TICKS_PER_MS
+const HALF_MODULUS = TIMESTAMP_MODULUS / 2
 const SEGMENT_SPACING_TICKS = 40 * TICKS_PER_MS
 
 /** Returns `later - earlier` across the 33-bit roll-over. */
 function subtractTimestamps(later, earlier) {
-    return ((later - earlier + 1.5 * TIMESTAMP_MODULUS) % TIMESTAMP_MODULUS) - TIMESTAMP_MODULUS / 2
+    const difference = later - earlier
+    if (difference > HALF_MODULUS) return difference - TIMESTAMP_MODULUS
+    return difference < -HALF_MODULUS ? difference + TIMESTAMP_MODULUS : difference
 }
 
 /**
@@ -46,7 +49,10 @@ export class Timeline {
         segment.lastDtsByPid.set(track.pid, dts)
         if (track.kind !== 'subtitle') {
             this.maxPts = Math.max(this.maxPts ?? pts, pts)
-            if (dts > segment.maxDts) Object.assign(segment, { maxDts: dts, maxStreamDts: header.dts })
+            if (dts > segment.maxDts) {
+                segment.maxDts = dts
+                segment.maxStreamDts = header.dts
+            }
         }
         return { pts, dts, isSegmentStart }
     }

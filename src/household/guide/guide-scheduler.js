@@ -4,6 +4,7 @@ import { DeviceErrorCode, getDeviceErrorCode } from '../../common/device-error.j
 import { DeviceKind } from '../../common/device.js'
 
 const IDLE_INTERVAL_MS = 30_000
+const TUNER_POLL_INTERVAL_MS = 5000
 
 /** Runs the planner's due reads one at a time, and yields the tuner whenever the viewer needs one. */
 export class GuideScheduler {
@@ -25,7 +26,7 @@ export class GuideScheduler {
             if (!hasRead && !controller.signal.aborted) {
                 this.state.guideStatus = dueReads.length > 0 ? 'waiting-for-tuner' : 'idle'
                 if (this.suspensionCount === 0) this.guideStore.saveChanges()
-                await sleep(this.clock, IDLE_INTERVAL_MS, controller.signal)
+                await sleep(this.clock, dueReads.length > 0 ? TUNER_POLL_INTERVAL_MS : IDLE_INTERVAL_MS, controller.signal)
             }
             controller.abort()
         }

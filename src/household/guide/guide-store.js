@@ -47,11 +47,15 @@ export class GuideStore {
             else programmesByChannelId.delete(channelId)
         }
         this.state.programmesByChannelId = ref(programmesByChannelId)
-        this.hasUnsavedChanges = true
     }
 
+    /** Pruning alone is not saved: a large guide is slow to encode, and it is pruned again on load. */
     saveChanges() {
-        if (this.hasUnsavedChanges) this.storage.saveGuide(this.state, this.clock.getUtcMs())
+        if (this.hasUnsavedChanges) this.saveGuide()
+    }
+
+    saveGuide() {
+        this.storage.saveGuide(this.state, this.clock.getUtcMs())
         this.hasUnsavedChanges = false
     }
 }

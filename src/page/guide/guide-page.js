@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native'
-import { useCallback } from 'react'
+import { useCallback, useDeferredValue } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { isTuner } from '../../common/device.js'
@@ -29,6 +29,8 @@ export function GuidePage({ navigation }) {
     const { household } = useServices()
     const state = useHouseholdState()
     const statusText = describeGuideStatus(state)
+    // The tab responds to its tap first, and the grid follows in a render of its own.
+    const canRenderGrid = useDeferredValue(true, false)
     useFocusEffect(
         useCallback(() => {
             household.setGuideVisible(true)
@@ -54,7 +56,11 @@ export function GuidePage({ navigation }) {
             <View style={styles.banners}>
                 <HouseholdBanners isRelevantDevice={isTuner} />
             </View>
-            <GuideGrid channels={state.channels} programmesByChannelId={state.programmesByChannelId} />
+            <View style={styles.page}>
+                {canRenderGrid && (
+                    <GuideGrid channels={state.channels} programmesByChannelId={state.programmesByChannelId} />
+                )}
+            </View>
             {statusText !== '' && (
                 <AppText variant="small" color="secondaryText" style={styles.status}>
                     {statusText}

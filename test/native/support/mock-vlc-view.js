@@ -17,13 +17,14 @@ export class MockVlcView extends Component {
     componentDidMount() {
         setTimeout(() => {
             this.props.onPlaying()
-            this.props.onFirstPlay({ length: 0 })
-            this.props.onESAdded({
+            const tracks = {
                 audio: [DISABLE_TRACK, { id: 0x34 }, { id: 0x35 }],
                 video: [DISABLE_TRACK, { id: 0x31 }],
                 subtitle: [],
-            })
-            this.props.onFirstPlay({ length: 0 })
+            }
+            this.props.onFirstPlay({ length: 0, tracks: { audio: [], video: [], subtitle: [] } })
+            this.props.onESAdded(tracks)
+            this.props.onFirstPlay({ length: 0, tracks })
         })
         this.timer = setInterval(() => this.reportPosition(), POSITION_INTERVAL_MS)
     }
