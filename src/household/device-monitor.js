@@ -1,4 +1,3 @@
-import { createChildAbortController } from '../common/abort.js'
 import { startInterval } from '../common/clock.js'
 import { DeviceErrorCode, getDeviceErrorCode } from '../common/device-error.js'
 import { canContactDevice, findDevice } from './household-state.js'

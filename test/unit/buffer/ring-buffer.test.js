@@ -77,6 +77,7 @@ test('a cycle that ends before the end of the file pads the rest', async (contex
     const { buffer, files, appendGops } = await openBuffer(context, 60_000)
     await appendGops(65, 2000)
     while (buffer.index.cycle < 2) await appendGops(1, 900)
+    await appendGops(1, 900)
     assert.equal(readFileSync(files.listFilePaths()[0]).at(-1), PADDING_BYTE)
 })
 
