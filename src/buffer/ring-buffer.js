@@ -1,4 +1,5 @@
 import { concatenateBytes, countBytes } from '../common/bytes.js'
+import { clamp } from '../common/number.js'
 import { RingIndex } from './ring-index.js'
 import { SizeBudget } from './size-budget.js'
 
@@ -104,7 +105,7 @@ export class RingBuffer {
         const endOffset = tail.offset + countBytes(chunks)
         const isComplete = blocks.at(-1).timeMs >= tail.endMs
         // A file cannot shrink. Padding keeps the engine from playing on into an older cycle.
-        if (isComplete) chunks.push(this.createPadding(Math.max(0, this.fileSize - endOffset)))
+        if (isComplete) chunks.push(this.createPadding(clamp(this.fileSize - endOffset, 0, this.budget.gopReserveBytes)))
 
         const writeError = await this.tryWrite(concatenateBytes(chunks), tail.offset)
         this.cycleTail = isComplete || writeError ? null : { ...tail, offset: endOffset }
@@ -122,8 +123,13 @@ export class RingBuffer {
         }
 
         this.isAwaitingKeyframe = true
-        if (this.getCycleDurationMs(index.endMs) >= MIN_CYCLE_DURATION_MS) this.budget.recordWriteFailure(index.writeOffset)
-        if (++this.consecutiveFailureCount >= MAX_CONSECUTIVE_WRITE_FAILURES) throw writeError
+        this.consecutiveFailureCount++
+        // An early wrap discards the rest of the previous cycle, so a write that fails once inside it is only skipped.
+        const shouldShorten = !index.hasPreviousCycle || this.consecutiveFailureCount > 1
+        if (shouldShorten && this.getCycleDurationMs(index.endMs) >= MIN_CYCLE_DURATION_MS) {
+            this.budget.recordWriteFailure(index.writeOffset)
+        }
+        if (this.consecutiveFailureCount >= MAX_CONSECUTIVE_WRITE_FAILURES) throw writeError
     }
 
     /** Returns the error of a failed write, or null. */

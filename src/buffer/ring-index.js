@@ -34,6 +34,10 @@ export class RingIndex {
         return this.timesByPosition.getValue(0) ?? this.endMs
     }
 
+    get hasPreviousCycle() {
+        return this.keyframePositionsByTime.getValue(0) < this.cycleStartPosition
+    }
+
     get writeOffset() {
         return this.endPosition - this.cycleStartPosition
     }

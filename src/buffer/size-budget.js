@@ -3,8 +3,6 @@ export const RESERVED_STORAGE_BYTES = 500_000_000
 export const MIN_BUFFER_MS = 30_000
 // The oldest data is unavailable for seeks this long before it is overwritten, so that it can finish playing.
 export const OVERWRITE_MARGIN_MS = 5000
-// Twice the largest GOP so far is kept free, because a cycle can end only at a keyframe.
-const GOP_SIZE_FACTOR = 2
 
 /** Decides where each cycle of the ring file ends. */
 export class SizeBudget {
@@ -14,6 +12,11 @@ export class SizeBudget {
         this.writeLimitBytes = Infinity
         this.maxGopBytes = 0
         this.isStorageLow = false
+    }
+
+    /** Kept free at the end of a cycle, because a cycle can end only at a keyframe. */
+    get gopReserveBytes() {
+        return 2 * this.maxGopBytes
     }
 
     updateFreeStorage(freeBytes, fileSize) {
@@ -37,7 +40,7 @@ export class SizeBudget {
 
     /** Whether the GOP that would start at `writeOffset` must start a new cycle at offset 0. */
     shouldWrap({ writeOffset, fileSize, cycleDurationMs }) {
-        const requiredBytes = writeOffset + GOP_SIZE_FACTOR * this.maxGopBytes
+        const requiredBytes = writeOffset + this.gopReserveBytes
         if (requiredBytes > this.writeLimitBytes) return true
         if (requiredBytes <= fileSize) return false
         const seekableMs = cycleDurationMs - OVERWRITE_MARGIN_MS

@@ -22,6 +22,8 @@ export const DeviceErrorCode = {
     DVR_FAILURE: 'dvr-failure',
 }
 
+export const NO_RESPONSE_CODES = [DeviceErrorCode.TIMEOUT, DeviceErrorCode.UNREACHABLE]
+
 /** The rejection of every DeviceClient call. `message` is for developers; pages choose their text by `code`. */
 export class DeviceError extends Error {
     constructor(code, message, details = {}) {

@@ -12,7 +12,7 @@ export function Dialog({ title, message, openerRef, onDismiss, children }) {
     return (
         <Modal transparent aria-label={title} supportedOrientations={ORIENTATIONS} onRequestClose={onDismiss}>
             <ScrollView style={styles.scrim} contentContainerStyle={styles.container}>
-                <View style={styles.dialog} onAccessibilityEscape={onDismiss}>
+                <View collapsable={false} style={styles.dialog} onAccessibilityEscape={onDismiss}>
                     <AppText ref={titleRef} variant="heading" role="heading">
                         {title}
                     </AppText>

@@ -33,7 +33,14 @@ export function Sheet({ title, openerRef, onClose, children }) {
         width > height ? [styles.sidePanel, { marginRight: insets.right + spacing.small }] : styles.bottomPanel
 
     return (
-        <View role="dialog" aria-modal aria-label={title} style={styles.container} onAccessibilityEscape={onClose}>
+        <View
+            collapsable={false}
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            style={styles.container}
+            onAccessibilityEscape={onClose}
+        >
             <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
             <Animated.View style={[styles.panel, layoutStyle, { paddingBottom: insets.bottom }, slideStyle]}>
                 <GestureDetector gesture={dragGesture}>

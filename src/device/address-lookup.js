@@ -1,13 +1,13 @@
 import { createChildAbortController } from '../common/abort.js'
 import { sleep } from '../common/clock.js'
 import { removeDuplicates } from '../common/collection.js'
-import { DeviceError, DeviceErrorCode, getDeviceErrorCode } from '../common/device-error.js'
+import { DeviceError, DeviceErrorCode, getDeviceErrorCode, NO_RESPONSE_CODES } from '../common/device-error.js'
 import { describeEndpoint, listAddressEndpoints } from './endpoint.js'
 import { DEFAULT_TIMEOUT_MS } from './http-client.js'
 
 // A tuner may answer on several ports, so its main port is tried first, alone.
 const SECONDARY_ENDPOINT_DELAY_MS = 300
-const NO_RESPONSE_CODES = [DeviceErrorCode.TIMEOUT, DeviceErrorCode.UNREACHABLE, DeviceErrorCode.ABORTED]
+const UNANSWERED_CODES = [...NO_RESPONSE_CODES, DeviceErrorCode.ABORTED]
 
 /** Returns the devices at `address`. With `kind`, it returns as soon as one of that kind has answered. */
 export async function findDevicesAtAddress(http, address, { kind, signal }) {
@@ -30,6 +30,6 @@ export async function findDevicesAtAddress(http, address, { kind, signal }) {
     await Promise.all(listAddressEndpoints(address).map(tryEndpoint))
     controller.abort()
     if (devices.length > 0) return removeDuplicates(devices, (device) => device.id)
-    if (errors.every((error) => NO_RESPONSE_CODES.includes(getDeviceErrorCode(error)))) throw errors[0]
+    if (errors.every((error) => UNANSWERED_CODES.includes(getDeviceErrorCode(error)))) throw errors[0]
     throw new DeviceError(DeviceErrorCode.UNKNOWN_DEVICE, `${address.ip} responded, but is not a tuner or DVR server`)
 }

@@ -3,16 +3,13 @@ import { isPrivateAddress } from './address.js'
 import { readFlag, readName, readNumber } from './reply-fields.js'
 import { rebuildReportedUrl } from './reported-url.js'
 
-// Early firmware omits TunerCount; those models have two.
-const DEFAULT_TUNER_COUNT = 2
-
 /** Returns a tuner, a DVR server, both or neither. Only named fields are copied, so DeviceAuth is dropped. */
 export function parseDiscoverReply(reply, location) {
     const name = readName(reply.FriendlyName) ?? 'HDHomeRun'
     const model = readName(reply.ModelNumber) ?? name
     const sharedFields = { ...location, model, firmware: readName(reply.FirmwareVersion ?? reply.Version) }
     const deviceId = readName(reply.DeviceID)
-    const tunerCount = readNumber(reply.TunerCount)
+    const tunerCount = readNumber(reply.TunerCount) ?? 0
     const storageUrl = rebuildReportedUrl(reply.StorageURL, location.ip)
     const devices = []
 
@@ -26,7 +23,7 @@ export function parseDiscoverReply(reply, location) {
             name,
             ...sharedFields,
             lineupUrl: isLegacy ? null : lineupUrl,
-            tunerCount: tunerCount || DEFAULT_TUNER_COUNT,
+            tunerCount,
             isLegacy,
             isCableCard: readFlag(reply.ConditionalAccess),
         })

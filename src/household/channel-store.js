@@ -1,6 +1,7 @@
 import { ref } from 'valtio/vanilla'
 import { sortByChannelNumber } from '../common/channel-number.js'
 import { removeDuplicates } from '../common/collection.js'
+import { DeviceStatus } from '../common/device.js'
 import { findChannel, findDevice } from './household-state.js'
 
 /** Lineups and favorites. A favorite is stored apart from its channel, so it survives a lineup that omits the channel. */
@@ -43,12 +44,16 @@ export class ChannelStore {
         )
     }
 
-    /** Returns the channel, then the playable channels of other tuners that have the same number and name. */
+    /** Returns the channel, then those of other tuners with its number and name. Offline tuners are a last resort. */
     listEquivalentChannels(channelId) {
         const channel = findChannel(this.state, channelId)
         if (!channel) return []
         const isEquivalent = (other) => other.number === channel.number && other.name === channel.name && !other.isDrm
-        return [channel, ...this.state.channels.filter((other) => other !== channel && isEquivalent(other))]
+        const channels = [channel, ...this.state.channels.filter((other) => other !== channel && isEquivalent(other))]
+        const onlineChannels = channels.filter(
+            ({ deviceId }) => findDevice(this.state, deviceId).status === DeviceStatus.ONLINE,
+        )
+        return onlineChannels.length > 0 ? onlineChannels : [channel]
     }
 
     getFavorites(deviceId) {

@@ -1,4 +1,4 @@
-import { DeviceError, DeviceErrorCode, getDeviceErrorCode } from '../common/device-error.js'
+import { DeviceError, DeviceErrorCode, getDeviceErrorCode, NO_RESPONSE_CODES } from '../common/device-error.js'
 import { DeviceKind, DeviceStatus } from '../common/device.js'
 import { normalizeText } from '../common/text.js'
 import { findDevice } from './household-state.js'
@@ -75,8 +75,7 @@ export class DeviceStore {
             // The device may have been removed while the request was pending.
             if (findDevice(this.state, deviceId) === device) this.channelStore.setLineup(deviceId, channels)
         } catch (error) {
-            const hasNoResponse = [DeviceErrorCode.TIMEOUT, DeviceErrorCode.UNREACHABLE].includes(error.code)
-            if (hasNoResponse) this.markOffline(deviceId)
+            if (NO_RESPONSE_CODES.includes(error.code)) this.markOffline(deviceId)
             throw error
         }
     }

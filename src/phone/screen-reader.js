@@ -8,8 +8,10 @@ export const screenReader = {
         return () => subscription.remove()
     },
 
-    announce(text) {
-        AccessibilityInfo.announceForAccessibility(text)
+    /** An announcement interrupts speech unless `shouldQueue` is set. */
+    announce(text, { shouldQueue = false } = {}) {
+        if (shouldQueue) AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true })
+        else AccessibilityInfo.announceForAccessibility(text)
     },
 
     focusView(view) {

@@ -1,6 +1,7 @@
 import { LibVlcPlayerView } from 'expo-libvlc-player'
-import { useEffect, useImperativeHandle, useRef } from 'react'
+import { useImperativeHandle, useLayoutEffect, useRef } from 'react'
 import { Platform, StyleSheet } from 'react-native'
+import { VlcPauseState } from './vlc-pause-state.js'
 
 export const VLC_PROFILE = Platform.select({
     // Android's binding sets 1500 ms on every media, whatever the options say. `--spdif` tries surround passthrough.
@@ -32,7 +33,8 @@ export function VlcVideoView({
     onError,
 }) {
     const nativeViewRef = useRef(null)
-    const engineRef = useRef({ isReady: false, isPaused: false, expectsPauseEvent: false, timeMs: 0 })
+    const pauseStateRef = useRef(null)
+    const engineRef = useRef({ isReady: false, timeMs: 0 })
 
     useImperativeHandle(
         ref,
@@ -40,13 +42,12 @@ export function VlcVideoView({
         [],
     )
 
-    useEffect(() => {
-        const engine = engineRef.current
-        if (paused === engine.isPaused) return
-        engine.isPaused = paused
-        engine.expectsPauseEvent ||= paused
-        const command = paused ? nativeViewRef.current.pause() : nativeViewRef.current.play()
-        command.catch(ignoreUnmountedView)
+    useLayoutEffect(() => {
+        pauseStateRef.current ??= new VlcPauseState((shouldPause) => {
+            const command = shouldPause ? nativeViewRef.current?.pause() : nativeViewRef.current?.play()
+            command?.catch(ignoreUnmountedView)
+        })
+        pauseStateRef.current.requestState(paused)
     }, [paused])
 
     // The wrapper sends this twice for media of unknown length.
@@ -57,9 +58,9 @@ export function VlcVideoView({
         onReady()
     }
 
-    // Our own pause can be reported after `paused` has turned false again.
     function handlePaused() {
-        if (!engineRef.current.expectsPauseEvent) onInterrupted()
+        const isInterruption = pauseStateRef.current.reportState(true)
+        if (isInterruption) onInterrupted()
     }
 
     return (
@@ -71,7 +72,7 @@ export function VlcVideoView({
             tracks={tracks}
             mute={muted}
             onFirstPlay={handleFirstPlay}
-            onPlaying={() => (engineRef.current.expectsPauseEvent = engineRef.current.isPaused)}
+            onPlaying={() => pauseStateRef.current.reportState(false)}
             onPaused={handlePaused}
             onTimeChanged={({ time }) => (engineRef.current.timeMs = time)}
             onPositionChanged={({ position }) => onPosition({ fraction: position, timeMs: engineRef.current.timeMs })}

@@ -72,11 +72,13 @@ export class PlaybackManager {
     handleHouseholdChange() {
         if (this.playback && !findDevice(this.household.state, this.deviceId)) this.close()
 
+        // On iOS libVLC does not report an incoming call; the app becoming inactive is the only sign of it.
+        if (this.household.state.appState !== 'active' && !this.session.isPaused) this.playback?.setPaused(true)
+
         const previous = this.environment
         const environment = this.readEnvironment()
         if (environment.isOnLan === previous.isOnLan && environment.isInForeground === previous.isInForeground) return
         this.environment = environment
-        if (!environment.isInForeground) this.playback?.setPaused(true)
         this.playback?.setEnvironment(environment)
     }
 }

@@ -55,7 +55,7 @@ export class PlayerControls {
     }
 
     close() {
-        this.skipAccumulator.cancel()
+        this.skipAccumulator.cancelSeries()
         this.manager.close()
     }
 
@@ -70,7 +70,10 @@ export class PlayerControls {
     }
 
     togglePause() {
-        this.manager.playback?.setPaused(!this.session.isPaused)
+        const shouldPause = !this.session.isPaused
+        // A deferred seek to the live edge would undo the pause.
+        this.skipAccumulator.finishSeries()
+        this.manager.playback?.setPaused(shouldPause)
     }
 
     skipBack() {
@@ -86,7 +89,7 @@ export class PlayerControls {
 
     seekTo(timeMs) {
         if (!this.canSeek) return
-        this.skipAccumulator.cancel()
+        this.skipAccumulator.cancelSeries()
         this.manager.playback.seekTo(timeMs)
         this.finishSeek()
     }
@@ -130,7 +133,7 @@ export class PlayerControls {
     replacePlayback(intent, performAction) {
         const { session } = this
         this.confirmedAction = () => {
-            this.skipAccumulator.cancel()
+            this.skipAccumulator.cancelSeries()
             performAction()
         }
         const needsConfirmation = session.channelId !== null && session.behindLiveMs > CONFIRMATION_THRESHOLD_MS

@@ -17,23 +17,27 @@ export class SkipAccumulator {
     /** Returns the series' `targetMs` within `range`, and its total `offsetMs`. */
     addSkip(offsetMs, { startMs, playheadMs, endMs }) {
         const previousSeries = this.series
-        this.cancel()
+        this.cancelSeries()
         const originMs = previousSeries?.originMs ?? playheadMs
         const targetMs = clamp((previousSeries?.targetMs ?? playheadMs) + offsetMs, startMs, endMs)
         // The end of a live range moves on while the series is open.
         const seekTimeMs = offsetMs > 0 && targetMs >= endMs ? Infinity : targetMs
 
-        const cancelTimeout = this.clock.startTimeout(() => {
-            this.series = null
-            if (previousSeries) this.onSeek(seekTimeMs)
-            this.onSeriesEnd()
-        }, SERIES_TIMEOUT_MS)
-        this.series = { originMs, targetMs, cancelTimeout }
+        const cancelTimeout = this.clock.startTimeout(() => this.finishSeries(), SERIES_TIMEOUT_MS)
+        this.series = { originMs, targetMs, deferredSeekMs: previousSeries ? seekTimeMs : null, cancelTimeout }
         if (!previousSeries) this.onSeek(seekTimeMs)
         return { targetMs, offsetMs: targetMs - originMs }
     }
 
-    cancel() {
+    finishSeries() {
+        const { series } = this
+        if (series === null) return
+        this.cancelSeries()
+        if (series.deferredSeekMs !== null) this.onSeek(series.deferredSeekMs)
+        this.onSeriesEnd()
+    }
+
+    cancelSeries() {
         this.series?.cancelTimeout()
         this.series = null
     }

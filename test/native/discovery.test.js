@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native'
 import { fetch } from 'expo/fetch'
-import { AppState, Platform } from 'react-native'
+import { AccessibilityInfo, AppState, Platform } from 'react-native'
 import { mockFetch } from './support/mock-fetch.js'
 import { advanceTime, launchApp } from './support/phone-app.js'
 
@@ -20,4 +20,7 @@ test('a search that the local-network prompt blocked points to the setting, and 
     await setAppState('active')
     await advanceTime(500)
     expect(screen.getByLabelText(/^HDHomeRun PRIME/)).toBeOnTheScreen()
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls).toEqual([
+        ['Found HDHomeRun PRIME', { queue: true }],
+    ])
 })

@@ -34,6 +34,19 @@ describe('the libVLC view', () => {
         expect(onInterrupted).toHaveBeenCalledTimes(1)
     })
 
+    test.each([
+        ['after', 100],
+        ['together with', 0],
+    ])('stays paused when the app pauses %s the wrapper', (_order, delayMs) => {
+        const { updateProps } = renderView(VlcVideoView)
+        const nativeView = screen.UNSAFE_getByType(MockVlcView).instance
+        nativeView.pause()
+        jest.advanceTimersByTime(delayMs)
+        updateProps({ paused: true })
+        jest.advanceTimersByTime(2000)
+        expect(nativeView.isPlaying).toBe(false)
+    })
+
     test('does not report its own pause, even when that arrives after a resume', () => {
         const { onInterrupted, updateProps } = renderView(VlcVideoView)
         updateProps({ paused: true })

@@ -22,11 +22,7 @@ async function sendAccessibilityEvent(elementLabel, eventName) {
 
 test("every viewer's job can be done on the phone entry by labels and actions alone", async () => {
     await launchAndWatch()
-    expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat()).toEqual([
-        'Found HDHomeRun PRIME',
-        'HDHomeRun PRIME added',
-        '4 News',
-    ])
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat()).toEqual(['HDHomeRun PRIME added', '4 News'])
     expect(getVlcProps().source).toBe('file:///cache/live-buffer/buffer.ts')
     expect(getVlcProps().options.includes('--spdif')).toBe(Platform.OS === 'android')
 

@@ -1,5 +1,7 @@
 import { ref } from 'valtio/vanilla'
 import { groupBy } from '../../common/collection.js'
+import { MINUTE_MS } from '../../common/number.js'
+import { MAX_BUFFER_CAP_MIN } from '../settings.js'
 import { mergeProgrammes } from './programme-list.js'
 
 /** The cached guide. A programme's `deviceId` is the tuner or DVR server that supplied it. */
@@ -35,8 +37,11 @@ export class GuideStore {
         const nowMs = this.clock.getUtcMs()
         const channelIds = new Set(this.state.channels.map((channel) => channel.id))
         const deviceIds = new Set(this.state.devices.map((device) => device.id))
+        const { lastChannelId } = this.state.settings
+        // The player still shows an ended programme's title while the viewer is behind live.
+        const getExpiryMs = (channelId) => (channelId === lastChannelId ? nowMs - MAX_BUFFER_CAP_MIN * MINUTE_MS : nowMs)
         const isRetained = ({ channelId, deviceId, endAt }) =>
-            endAt > nowMs && channelIds.has(channelId) && deviceIds.has(deviceId)
+            endAt > getExpiryMs(channelId) && channelIds.has(channelId) && deviceIds.has(deviceId)
 
         const staleEntries = [...this.state.programmesByChannelId].filter(([, programmes]) => !programmes.every(isRetained))
         if (staleEntries.length === 0) return

@@ -8,7 +8,7 @@ function useFoundDeviceAnnouncements(devices) {
     const announcedIdsRef = useRef(new Set())
     useEffect(() => {
         for (const { id, name } of devices) {
-            if (!announcedIdsRef.current.has(id)) screenReader.announce(`Found ${name}`)
+            if (!announcedIdsRef.current.has(id)) screenReader.announce(`Found ${name}`, { shouldQueue: true })
             announcedIdsRef.current.add(id)
         }
     }, [screenReader, devices])

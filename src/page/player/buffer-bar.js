@@ -38,7 +38,8 @@ export function BufferBar({ positionMs, onDragStart, onDrag, onDragEnd }) {
         <GestureDetector gesture={Gesture.Race(drag, tap)}>
             <View
                 accessible
-                role="slider"
+                // iOS gives `role="slider"` no adjustable trait.
+                accessibilityRole="adjustable"
                 aria-label="Playback position"
                 aria-valuemin={Math.round(bufferStartMs / 1000)}
                 aria-valuemax={Math.round(liveEdgeMs / 1000)}

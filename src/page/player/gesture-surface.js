@@ -1,16 +1,21 @@
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { createActionProps } from '../../comp/screen-reader-hooks.js'
-import { useControls, useSession } from '../../comp/services.js'
+import { useControls, useServices, useSession } from '../../comp/services.js'
 import { ControlLabel } from './player-text.js'
+import { TwoFingerTapCounter } from './two-finger-tap-counter.js'
 import { usePlaybackTitle } from './use-playback-title.js'
 
 const MIN_SWIPE_DISTANCE = 30
+const UNREACHABLE_DISTANCE = 10_000
 
 /** The whole screen below the controls: taps and swipes, and the same intents as accessibility actions. */
 export function GestureSurface({ onToggleOverlay, onOpenQuickGuide }) {
     const controls = useControls()
     const isLiveChannel = useSession().recording === null
+    const { clock } = useServices()
+    const [tapCounter] = useState(() => new TwoFingerTapCounter(clock))
     const title = usePlaybackTitle()
 
     function handleSwipe({ translationX, translationY }, isSuccessful) {
@@ -31,11 +36,12 @@ export function GestureSurface({ onToggleOverlay, onOpenQuickGuide }) {
         .minDistance(MIN_SWIPE_DISTANCE)
         .onEnd(handleSwipe)
     const tap = Gesture.Tap().runOnJS(true).maxDistance(MIN_SWIPE_DISTANCE).onStart(onToggleOverlay)
-    const twoFingerDoubleTap = Gesture.Tap()
+    // A pan that never activates reports raw touches, and resets by itself when they end.
+    const twoFingerDoubleTap = Gesture.Pan()
+        .minDistance(UNREACHABLE_DISTANCE)
         .runOnJS(true)
-        .minPointers(2)
-        .numberOfTaps(2)
-        .onStart(() => controls.tunePreviousChannel())
+        .onTouchesDown(({ numberOfTouches }) => tapCounter.handleTouchesDown(numberOfTouches))
+        .onTouchesUp(() => tapCounter.handleTouchesUp() && controls.tunePreviousChannel())
 
     const actionProps = createActionProps({
         [ControlLabel.SKIP_BACK]: () => controls.skipBack(),
@@ -47,7 +53,7 @@ export function GestureSurface({ onToggleOverlay, onOpenQuickGuide }) {
     })
 
     return (
-        <GestureDetector gesture={Gesture.Race(swipe, Gesture.Simultaneous(tap, twoFingerDoubleTap))}>
+        <GestureDetector gesture={Gesture.Simultaneous(Gesture.Race(swipe, tap), twoFingerDoubleTap)}>
             <View
                 accessible
                 role="img"

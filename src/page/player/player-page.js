@@ -29,7 +29,12 @@ export function PlayerPage({ navigation }) {
     }, [navigation, isOpen])
 
     return (
-        <View style={styles.page} onAccessibilityEscape={handleBack} onMagicTap={() => controls.tunePreviousChannel()}>
+        <View
+            collapsable={false}
+            style={styles.page}
+            onAccessibilityEscape={handleBack}
+            onMagicTap={() => controls.tunePreviousChannel()}
+        >
             <PlayerAnnouncer />
             {/* Upright, the picture moves into the half of the screen that a sheet leaves free. */}
             <View

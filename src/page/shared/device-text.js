@@ -28,7 +28,7 @@ export function describeDevice({ kind, name, model, ip, tunerCount }) {
     return joinDetails([
         model !== name && model,
         ip,
-        kind === DeviceKind.DVR ? 'DVR server' : formatCount(tunerCount, 'tuner'),
+        kind === DeviceKind.DVR ? 'DVR server' : tunerCount > 0 && formatCount(tunerCount, 'tuner'),
     ])
 }
 

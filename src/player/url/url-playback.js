@@ -1,6 +1,6 @@
 import { createChildAbortController } from '../../common/abort.js'
 import { sleep } from '../../common/clock.js'
-import { DeviceErrorCode } from '../../common/device-error.js'
+import { DeviceErrorCode, NO_RESPONSE_CODES } from '../../common/device-error.js'
 import { clamp } from '../../common/number.js'
 import { PlayerErrorCode, STALL_THRESHOLD_MS } from '../session.js'
 import { convertStreamTracks } from '../track/track-selector.js'
@@ -13,6 +13,7 @@ const VLC_OPTIONS = ['--ts-seek-percent', `--network-caching=${VLC_CACHING_MS}`]
 const WATCHDOG_INTERVAL_MS = 250
 const BUFFERING_THRESHOLD_MS = 2000
 const PROGRESS_TIMEOUT_MS = 20_000
+const CONNECTION_ERROR_CODES = [...NO_RESPONSE_CODES, PlayerErrorCode.ENGINE_FAILURE]
 // A seek to the very end would show nothing.
 const END_SEEK_MARGIN_MS = 3000
 
@@ -115,7 +116,8 @@ export class UrlPlayback {
 
     fail(errorCode) {
         this.closeEngine()
-        Object.assign(this.session, { errorCode: this.isOnLan ? errorCode : PlayerErrorCode.OFF_NETWORK, isBuffering: true })
+        const isOffNetwork = !this.isOnLan && CONNECTION_ERROR_CODES.includes(errorCode)
+        Object.assign(this.session, { errorCode: isOffNetwork ? PlayerErrorCode.OFF_NETWORK : errorCode, isBuffering: true })
     }
 
     applyEngineState() {

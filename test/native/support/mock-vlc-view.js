@@ -1,5 +1,6 @@
 import { writeBytes } from 'expo-file-system'
 import { Component } from 'react'
+import { Platform } from 'react-native'
 
 const POSITION_INTERVAL_MS = 250
 const READ_AHEAD_MS = 430
@@ -46,6 +47,8 @@ export class MockVlcView extends Component {
     }
 
     async pause() {
+        // Android's binding toggles.
+        if (!this.isPlaying && Platform.OS === 'android') return this.play()
         this.isPlaying = false
         setTimeout(() => this.props.onPaused(), 50)
     }

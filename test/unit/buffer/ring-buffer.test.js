@@ -99,3 +99,27 @@ test('the caption log drops old text but keeps what is displayed at the new star
     captionLog.dropBefore(5000)
     assert.deepEqual([captionLog.getRowsAt(1500), captionLog.getRowsAt(5000)], [[], createRows('¿kept?')])
 })
+
+test('one failed overwrite keeps the previous cycle', async (context) => {
+    const { buffer, files, appendGops } = await openBuffer(context, 60_000)
+    await appendGops(80, 1000)
+    files.maxFileBytes = 0
+    await appendGops(1, 1000)
+    files.maxFileBytes = Infinity
+    await appendGops(5, 1000)
+    assertAtLeast(buffer.index.endMs - buffer.index.startMs, 59_000)
+})
+
+test('a cycle that failed writes end far before the end of the file is padded by two GOPs at most', async (context) => {
+    const { buffer, files, appendGops } = await openBuffer(context, 60_000)
+    await appendGops(80, 1000)
+    const createPadding = context.mock.method(buffer, 'createPadding')
+    files.maxFileBytes = 0
+    await appendGops(2, 1000)
+    files.maxFileBytes = Infinity
+    await appendGops(3, 1000)
+    assert.deepEqual(
+        createPadding.mock.calls.map((call) => call.arguments[0]),
+        [2000],
+    )
+})

@@ -205,3 +205,19 @@ test('a lineup row with fields of any JSON type costs no other row', () => {
         },
     )
 })
+
+for (const status of [200, 401]) {
+    test(`the connection of an endless reply with status ${status} is closed`, async (context) => {
+        const { deviceClient, network } = await startHttpHome(context)
+        const responses = []
+        network.setHost(
+            SPARE_ADDRESS,
+            createHost((response) => {
+                responses.push(response)
+                response.writeHead(status).write(Buffer.alloc(100_000))
+            }),
+        )
+        await assert.rejects(deviceClient.getDevices(`${SPARE_ADDRESS}:80`), { code: 'unknown-device' })
+        await waitUntil(() => responses.every((response) => response.destroyed), 2000)
+    })
+}

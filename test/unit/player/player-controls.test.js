@@ -162,3 +162,13 @@ test('more than five minutes behind live', async (context) => {
         assert.equal(session.state, 'idle')
     })
 })
+
+test('a pause directly after quick skips to the live edge holds', async (context) => {
+    const { session, controls, clock, pauseFor } = await startWatching(context)
+    await pauseFor(45_000)
+    controls.skipAhead()
+    controls.skipAhead()
+    controls.togglePause()
+    await clock.advance(2000)
+    assert.equal(session.state, 'paused')
+})

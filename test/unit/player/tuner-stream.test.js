@@ -199,10 +199,10 @@ test('entering the background pauses, and frees the tuner synchronously', async 
     assert.deepEqual([session.state, tuner.openStreams.size], ['paused', 0])
 })
 
-test('being inactive keeps the stream', async (context) => {
+test('being inactive, as during a call, pauses and keeps the stream', async (context) => {
     const { household, tuner, session } = await startWatching(context)
     household.setAppState('inactive')
-    assert.deepEqual([session.state, tuner.openStreams.size], ['playing', 1])
+    assert.deepEqual([session.state, tuner.openStreams.size], ['paused', 1])
 })
 
 test('a pause survives the background, and recording continues after a gap', async (context) => {
@@ -233,4 +233,17 @@ test('a guide read gives the last tuner to the viewer', async (context) => {
     await clock.advanceUntil(() => tuner.openStreams.size === 1)
     await watchChannel('7.1')
     assert.equal(listRequestedUrls(home, '/auto/v').length, 1)
+})
+
+test('a tuner that is known to be offline does not delay the fallback to another', async (context) => {
+    const home = createFakeTimeHome()
+    home.cableTuner.stations = home.antennaTuner.stations
+    const { session, clock, tuneChannel } = await createFakeTimePlayer(context, {
+        home,
+        deviceKeys: ['antennaTuner', 'cableTuner'],
+    })
+    home.network.removeHost(HOME_ADDRESSES.antennaTuner)
+    await clock.advance(20_000)
+    tuneChannel('7.1')
+    assertAtMost(await clock.advanceUntil(() => session.state === 'playing'), 3500)
 })
