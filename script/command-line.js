@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs'
 import path from 'node:path'
 import { parseArgs } from 'node:util'
 
@@ -8,6 +9,13 @@ export class UsageError extends Error {}
 /** npm runs scripts in the project directory, but a relative path means the directory that npm was called from. */
 export function resolveArgumentPath(filePath) {
     return path.resolve(process.env.INIT_CWD ?? '.', filePath)
+}
+
+export function resolveInputFile(filePath) {
+    const resolvedPath = resolveArgumentPath(filePath)
+    const stats = statSync(resolvedPath, { throwIfNoEntry: false })
+    if (!stats || stats.isDirectory()) throw new Error(`${resolvedPath} is not a file`)
+    return resolvedPath
 }
 
 /** Parses the command line and awaits `executeCommand`. A failure prints one line and sets the exit code. */

@@ -1,17 +1,20 @@
-import { OUTPUT_SAMPLE_RATE } from '../worker/decoder-protocol.js'
+import { OUTPUT_CHANNEL_COUNT, OUTPUT_SAMPLE_RATE } from '../worker/decoder-protocol.js'
 
 const SCHEDULE_AHEAD_MS = 120
 const MAX_DRIFT_SEC = 0.06
-const CHANNEL_COUNT = 2
 
 let sharedContext = null
 
 function createAudioBuffer(context, interleavedSamples) {
-    const buffer = context.createBuffer(CHANNEL_COUNT, interleavedSamples.length / CHANNEL_COUNT, OUTPUT_SAMPLE_RATE)
-    for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
+    const buffer = context.createBuffer(
+        OUTPUT_CHANNEL_COUNT,
+        interleavedSamples.length / OUTPUT_CHANNEL_COUNT,
+        OUTPUT_SAMPLE_RATE,
+    )
+    for (let channel = 0; channel < OUTPUT_CHANNEL_COUNT; channel++) {
         const samples = buffer.getChannelData(channel)
         for (let index = 0; index < samples.length; index++)
-            samples[index] = interleavedSamples[index * CHANNEL_COUNT + channel]
+            samples[index] = interleavedSamples[index * OUTPUT_CHANNEL_COUNT + channel]
     }
     return buffer
 }
@@ -26,17 +29,14 @@ export class AudioOutput {
         this.nextStartSec = 0
     }
 
-    enqueueSamples(trackId, samples) {
-        if (!this.queuesByTrackId.has(trackId)) this.queuesByTrackId.set(trackId, { blocks: [], endMs: 0 })
-        const queue = this.queuesByTrackId.get(trackId)
-        queue.blocks.push({ samples, timeMs: queue.endMs })
-        queue.endMs += (1000 * samples.length) / CHANNEL_COUNT / OUTPUT_SAMPLE_RATE
-        return queue.blocks.at(-1).timeMs
+    enqueueSamples({ trackId, samples, timeMs }) {
+        if (!this.queuesByTrackId.has(trackId)) this.queuesByTrackId.set(trackId, [])
+        this.queuesByTrackId.get(trackId).push({ samples, timeMs })
     }
 
     /** Plays the due blocks of `audibleTrackId`, and discards those of other tracks. */
     playDueBlocks(playedMs, audibleTrackId) {
-        for (const [trackId, { blocks }] of this.queuesByTrackId) {
+        for (const [trackId, blocks] of this.queuesByTrackId) {
             while (blocks[0]?.timeMs < playedMs + SCHEDULE_AHEAD_MS) {
                 const { samples, timeMs } = blocks.shift()
                 const delaySec = (timeMs - playedMs) / 1000

@@ -1,4 +1,4 @@
-import { CONTROL_LENGTH, ControlIndex, OUTPUT_FRAME_MS } from '../worker/decoder-protocol.js'
+import { CONTROL_LENGTH, ControlIndex } from '../worker/decoder-protocol.js'
 import { AudioOutput } from './audio-output.js'
 import { startDecodeJob } from './decoder-pool.js'
 
@@ -27,7 +27,6 @@ export class DecodeRun {
         this.control = new Int32Array(new SharedArrayBuffer(CONTROL_LENGTH * Int32Array.BYTES_PER_ELEMENT))
         this.audioOutput = new AudioOutput()
         this.pictures = []
-        this.pictureCount = 0
         this.tracks = null
         this.playedMs = 0
         this.decodedMs = null
@@ -54,12 +53,11 @@ export class DecodeRun {
             props.onTracks(message.tracks)
             this.onOpen()
         } else if (message.type === 'picture') {
-            const timeMs = this.pictureCount++ * OUTPUT_FRAME_MS
-            this.pictures.push({ frame: message.frame, timeMs })
-            this.recordDecodedTime(timeMs)
+            this.pictures.push(message)
+            this.recordDecodedTime(message.timeMs)
         } else if (message.type === 'audio') {
-            const timeMs = this.audioOutput.enqueueSamples(message.trackId, message.samples)
-            if (this.tracks.video.length === 0) this.recordDecodedTime(timeMs)
+            this.audioOutput.enqueueSamples(message)
+            if (this.tracks.video.length === 0) this.recordDecodedTime(message.timeMs)
         } else if (message.type === 'position') {
             props.onPosition(message.position)
         } else if (message.errorMessage) {

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs'
-import { resolveArgumentPath, runCommand, UsageError } from '../../script/command-line.js'
+import { resolveInputFile, runCommand, UsageError } from '../../script/command-line.js'
 import { inspectCapture } from '../../script/inspect-capture.js'
 import { createSimulatedHome } from '../simulator/simulated-home.js'
 import { createCaptureStation } from '../simulator/stations.js'
@@ -22,7 +22,7 @@ async function createNetwork({ capture, tuner }) {
     if (tuner !== undefined) return createRealTunerNetwork(tuner)
     const home = createSimulatedHome()
     if (capture !== undefined) {
-        const captureBytes = readFileSync(resolveArgumentPath(capture))
+        const captureBytes = readFileSync(resolveInputFile(capture))
         const { video, audio } = await inspectCapture([captureBytes])
         if (video === null && audio.length === 0) throw new Error(`${capture} has no program with video or audio`)
         home.antennaTuner.stations.push(createCaptureStation(captureBytes))
@@ -35,7 +35,9 @@ for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signalName,
 await runCommand(USAGE, { options: OPTIONS, positionalCount: 0 }, async ({ values }) => {
     const port = parsePort(values.port)
     const network = await createNetwork(values)
-    const { server, origin } = await startDevServer({ network, port, sendAppFile })
+    const { server, origin } = await startDevServer({ network, port, sendAppFile }).catch((error) => {
+        throw error.code === 'EADDRINUSE' ? new Error(`port ${port} is in use; choose another with --port`) : error
+    })
     console.log('Building Rooftop. The first build takes up to a minute…')
     const bundlerOriginPromise = startBundler()
 

@@ -5,3 +5,4 @@ export const CONTROL_LENGTH = 2
 export const OUTPUT_FRAME_RATE = '30000/1001'
 export const OUTPUT_FRAME_MS = 1001 / 30
 export const OUTPUT_SAMPLE_RATE = 48_000
+export const OUTPUT_CHANNEL_COUNT = 2

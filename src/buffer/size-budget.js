@@ -1,6 +1,6 @@
 export const RESERVED_STORAGE_BYTES = 500_000_000
 // Kept even on a full phone.
-export const MIN_BUFFER_MS = 30_000
+const MIN_BUFFER_MS = 30_000
 // The oldest data is unavailable for seeks this long before it is overwritten, so that it can finish playing.
 export const OVERWRITE_MARGIN_MS = 5000
 

@@ -10,7 +10,7 @@ const VARIANTS = {
     destructive: { backgroundColor: colors.panel, pressedColor: colors.outline, textColor: 'error' },
 }
 
-export function Button({ label, icon, variant = 'primary', isBusy = false, style, ...touchableProps }) {
+export function Button({ label, icon, iconColor, variant = 'primary', isBusy = false, style, ...touchableProps }) {
     const { backgroundColor, pressedColor, textColor } = VARIANTS[variant]
     return (
         <Touchable
@@ -22,7 +22,7 @@ export function Button({ label, icon, variant = 'primary', isBusy = false, style
             {...touchableProps}
         >
             {isBusy && <ActivityIndicator aria-hidden color={colors[textColor]} />}
-            {icon && !isBusy && <Icon name={icon} color={colors[textColor]} size={20} />}
+            {icon && !isBusy && <Icon name={icon} color={iconColor ?? colors[textColor]} size={20} />}
             <AppText variant="strong" color={textColor} style={styles.label}>
                 {label}
             </AppText>

@@ -2,7 +2,7 @@ import { startInterval } from '../common/clock.js'
 import { DeviceErrorCode, getDeviceErrorCode } from '../common/device-error.js'
 import { canContactDevice, findDevice } from './household-state.js'
 
-export const PING_INTERVAL_MS = 5000
+const PING_INTERVAL_MS = 5000
 const OFFLINE_FAILURE_COUNT = 3
 
 /** Pings the saved devices, and keeps their status. */

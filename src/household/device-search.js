@@ -14,14 +14,14 @@ export class DeviceSearch {
         this.controller = null
     }
 
-    /** Restarts the search if one is running. */
+    /** Restarts the search if one is running. Earlier results stay listed. */
     async start() {
         this.stop()
         const { state, householdState } = this
         this.deviceRelocator.setSuspended(true)
         this.controller = new AbortController()
         const { signal } = this.controller
-        Object.assign(state, { devices: ref([]), progress: 0, isSearching: true, isInitialResultDue: false })
+        Object.assign(state, { progress: 0, isSearching: true, isInitialResultDue: false })
 
         const cancelTimeout = this.clock.startTimeout(() => (state.isInitialResultDue = true), INITIAL_RESULT_TIMEOUT_MS)
         signal.addEventListener('abort', cancelTimeout)
@@ -42,6 +42,10 @@ export class DeviceSearch {
     stop() {
         this.controller?.abort()
         this.deviceRelocator.setSuspended(false)
+    }
+
+    clearResults() {
+        this.state.devices = ref([])
     }
 
     addResult(description) {

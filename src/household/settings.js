@@ -1,6 +1,6 @@
 export const MIN_BUFFER_CAP_MIN = 10
 export const MAX_BUFFER_CAP_MIN = 90
-export const CAPTION_STYLES = ['default', 'large', 'high-contrast']
+const CAPTION_STYLES = ['default', 'large', 'high-contrast']
 
 export const DEFAULT_SETTINGS = {
     bufferCapMin: MAX_BUFFER_CAP_MIN,

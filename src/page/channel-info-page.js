@@ -5,6 +5,7 @@ import { PropertyList } from '../comp/property-list.js'
 import { ScrollPage } from '../comp/scroll-page.js'
 import { Section } from '../comp/section.js'
 import { useHouseholdState, useServices } from '../comp/services.js'
+import { colors } from '../comp/theme.js'
 import { getCurrentAndUpcoming } from '../household/guide/programme-list.js'
 import { findChannel, findDevice } from '../household/household-state.js'
 import { ChannelHeading } from './shared/channel-heading.js'
@@ -40,6 +41,7 @@ export function ChannelInfoPage({ route }) {
                         role="switch"
                         aria-checked={channel.isFavorite}
                         icon={channel.isFavorite ? 'filledStar' : 'star'}
+                        iconColor={channel.isFavorite ? colors.accent : colors.text}
                         variant="secondary"
                         onPress={() => household.toggleFavorite(channel.id)}
                     />

@@ -12,6 +12,8 @@ import { useAppNavigation } from './shared/use-app-navigation.js'
 import { useNow } from './shared/use-now.js'
 
 const MIN_WIDE_LAYOUT_WIDTH = 640
+const NO_FAVORITES_TEXT = 'Open your tuner in Settings and tap the channels you watch most. The Guide has every channel.'
+const NO_CHANNELS_TEXT = 'Add a tuner in Settings, then tap the channels you watch most.'
 
 export function OnNowPage({ navigation }) {
     const { channels, programmesByChannelId } = useHouseholdState()
@@ -27,7 +29,7 @@ export function OnNowPage({ navigation }) {
                 <EmptyState
                     icon="star"
                     title="No favourites yet"
-                    message="Open your tuner in Settings and tap the channels you watch most. Every channel is also in the Guide."
+                    message={channels.length > 0 ? NO_FAVORITES_TEXT : NO_CHANNELS_TEXT}
                 >
                     <Button label="Go to Settings" onPress={() => navigation.navigate(Route.SETTINGS)} />
                 </EmptyState>

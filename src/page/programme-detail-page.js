@@ -25,8 +25,8 @@ export function ProgrammeDetailPage({ route }) {
         <ScrollPage>
             <HouseholdBanners isRelevantDevice={(device) => device.id === channel.deviceId} />
             <ChannelHeading channel={channel} title={formatTitle(programme)} subtitle={formatChannelName(channel)} />
-            <ProgrammeSummary programme={programme} nowMs={nowMs} />
             {isAiring(programme, nowMs) && <WatchButton channel={channel} />}
+            <ProgrammeSummary programme={programme} nowMs={nowMs} />
         </ScrollPage>
     )
 }

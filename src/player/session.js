@@ -23,6 +23,7 @@ export function createInitialSessionFields() {
         channelId: null,
         recording: null,
         hasStarted: false,
+        hasEnded: false,
         isPaused: false,
         isBuffering: false,
         isStalled: false,

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test'
 import { ENGLISH_CAPTIONS } from '../../dev/simulator/media/caption-encoder.js'
 import { AUDIO_CLIPS } from '../../dev/simulator/media/clip-catalog.js'
 import { assertNear } from '../support/assertions.js'
+import { setLargeCableLineup } from '../support/home-fixture.js'
 import { test } from './support/app-fixture.js'
 
 function expectAudible(player, clipName) {
@@ -123,3 +124,16 @@ for (const [deviceKey, deviceName] of [
         await expect(app.findControl('Go Live')).toBeHidden()
     })
 }
+
+test('the Quick Guide opens at the playing channel', async ({ app, player }) => {
+    setLargeCableLineup(app.home, 24)
+    await app.launch({
+        deviceKeys: ['cableTuner'],
+        favoriteNumbers: app.home.cableTuner.stations.map(({ number }) => number).reverse(),
+    })
+    await app.openTab('Guide')
+    await app.tapControl('4 Station 4, channel info')
+    await app.tapControl('Watch')
+    await player.tapOverlayControl('Quick Guide')
+    await expect(app.findControl(/^4 Station 4, Watching/)).toBeInViewport()
+})

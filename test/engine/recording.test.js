@@ -27,6 +27,15 @@ test('a variable-bitrate recording over HTTP', async (context) => {
         })
     }
 
+    await context.test('shows the right picture after a seek while paused', async () => {
+        controls.togglePause()
+        controls.seekTo(95_000)
+        await waitUntil(() => session.playheadMs !== 95_000)
+        await delay(1000)
+        assertNear(getPictureMs(), 95_000, 2000)
+        controls.togglePause()
+    })
+
     await context.test('pauses at its end', async () => {
         controls.seekTo(Infinity)
         await waitUntil(() => session.state === 'paused', 20_000)

@@ -13,7 +13,6 @@ const MIN_AUDIO_COVERAGE_BY_CAPTURE = {
     'atsc-720p-mpeg2-ac3-surround-xds.ts': 0.75,
     'atsc-480i-mpeg2-ac3-captions.ts': 0.75,
     'dvb-gulli-1080i-h264-no-idr.ts': 0.6,
-    'dvb-france2-1080i-h264-multi-audio.ts': 0.45,
     'hevc-aac.ts': 0.75,
     'h264-aac-pts-wraparound.ts': 0.75,
 }
@@ -46,6 +45,16 @@ for (const [fileName, minAudioCoverage] of Object.entries(MIN_AUDIO_COVERAGE_BY_
             assertAtLeast(audioCoverage, minAudioCoverage)
         })
     }
+}
+
+for (const fileCachingMs of [300, 1500]) {
+    test(`an off-air capture, whose audio is only just ahead of its clock, has sound at ${fileCachingMs} ms caching`, async (context) => {
+        const { output } = await tuneCapture(context, 'dvb-france2-1080i-h264-multi-audio.ts', { fileCachingMs })
+        const [{ atMs }] = await waitUntil(() => output.audioBlocks.length > 0 && output.audioBlocks)
+        // The capture has 1.7 s of audio after its first keyframe.
+        await delay(atMs + 1400 - performance.now())
+        assertAtLeast(output.getAudioCoverageSince(atMs), 0.85)
+    })
 }
 
 test('a capture with only audio plays as radio', async (context) => {

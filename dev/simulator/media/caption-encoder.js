@@ -1,7 +1,7 @@
 import { getBasicCharacter } from '../../../src/broadcast/caption/cea608-characters.js'
 import { createRange } from '../../../src/common/collection.js'
 
-export const FRAMES_PER_CAPTION = 120
+const FRAMES_PER_CAPTION = 120
 
 export const ENGLISH_CAPTIONS = [
     'Good to have you with us.',

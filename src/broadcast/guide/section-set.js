@@ -1,5 +1,5 @@
 /** The parsed sections of the newest version of one table. */
-export class SectionSet {
+class SectionSet {
     constructor() {
         this.version = null
         this.lastSectionNumber = 0

@@ -25,9 +25,13 @@ export class PesAssembler {
 
     reset() {
         this.continuity = new ContinuityChecker()
+        this.discardPes()
+        this.consecutiveScrambledCount = 0
+    }
+
+    discardPes() {
         this.length = 0
         this.remainingPayloadSize = 0
-        this.consecutiveScrambledCount = 0
     }
 
     /** Consumes the packet at `packetOffset` and those that directly continue it. Returns the offset after them. */
@@ -59,8 +63,7 @@ export class PesAssembler {
     /** Emits the PES packet in progress, complete or not. */
     emitPes() {
         const length = this.length
-        this.length = 0
-        this.remainingPayloadSize = 0
+        this.discardPes()
         if (length > 0) this.onPes(this.buffer.subarray(0, length))
     }
 

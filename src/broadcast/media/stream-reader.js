@@ -105,9 +105,17 @@ export class StreamReader {
         const timing = this.timeline.mapFrame(track, header, isKeyframe)
         if (timing === null) return
         const { pts, dts, isSegmentStart } = timing
-        if (isSegmentStart) this.captionReader.reset(pts)
+        if (isSegmentStart) this.handleSegmentStart(pts)
         if (picture) this.captionReader.push(picture.captionPairs, pts, dts)
         this.onFrame({ track, packets, pts, dts, isKeyframe, isSegmentStart })
+    }
+
+    handleSegmentStart(pts) {
+        this.captionReader.reset(pts)
+        // A frame that began before the discontinuity would be mapped with its old timestamp.
+        for (const stream of this.streams) {
+            if (stream !== this.primaryStream) stream.assembler.discardPes()
+        }
     }
 
     parsePicture(stream, packets, { dataOffset, dts }) {

@@ -1,8 +1,8 @@
-export const STORAGE_FORMAT_VERSION = 1
+const STORAGE_FORMAT_VERSION = 1
 const KEY_PATTERN = /^rooftop\/(.+)\/(\d+)$/
 // Android's AsyncStorage cannot read a value over 2 MB, and holds 6 MB in all.
 const MAX_CHUNK_BYTES = 250_000
-export const MAX_TOTAL_BYTES = 4_800_000
+const MAX_TOTAL_BYTES = 4_800_000
 
 export function countUtf8Bytes(text) {
     return new TextEncoder().encode(text).length

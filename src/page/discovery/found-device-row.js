@@ -36,6 +36,7 @@ export function FoundDeviceRow({ device, onAddByIp }) {
             <ListRow
                 {...rowProps}
                 details={[describeDevice(device), describeLegacyTuner(device.model)]}
+                trailing={<Icon name="chevron" color={colors.secondaryText} />}
                 onPress={onAddByIp}
             />
         )

@@ -14,7 +14,7 @@ function useFoundDeviceAnnouncements(devices) {
     }, [screenReader, devices])
 }
 
-/** Searches while the screen is visible. iOS is inactive during its local-network prompt, so the search restarts after it. */
+/** Searches while the screen is visible, and again after iOS's local-network prompt, which makes the app inactive. */
 export function useDeviceSearch() {
     const { household } = useServices()
     const { appState, network } = useHouseholdState()
@@ -23,10 +23,16 @@ export function useDeviceSearch() {
     const shouldSearch = useIsFocused() && appState === 'active' && network.isOnLan
     useFoundDeviceAnnouncements(devices)
 
+    useEffect(() => search.clearResults(), [search, network.ipAddress])
     useEffect(() => {
         if (shouldSearch) search.start()
         return () => search.stop()
     }, [search, shouldSearch, network.ipAddress])
 
-    return { devices, progress, isSearching, isInitialResultDue, restartSearch: () => search.start() }
+    function restartSearch() {
+        search.clearResults()
+        search.start()
+    }
+
+    return { devices, progress, isSearching, isInitialResultDue, restartSearch }
 }

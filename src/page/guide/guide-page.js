@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native'
-import { useCallback, useDeferredValue } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { useCallback, useState } from 'react'
+import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { isTuner } from '../../common/device.js'
 import { AppText } from '../../comp/app-text.js'
@@ -8,7 +8,7 @@ import { Button } from '../../comp/button.js'
 import { EmptyState } from '../../comp/empty-state.js'
 import { ScrollPage } from '../../comp/scroll-page.js'
 import { useHouseholdState, useServices } from '../../comp/services.js'
-import { spacing } from '../../comp/theme.js'
+import { colors, spacing } from '../../comp/theme.js'
 import { hasGuideServer } from '../../household/guide/guide-sources.js'
 import { Route } from '../routes.js'
 import { HouseholdBanners } from '../shared/household-banners.js'
@@ -30,7 +30,7 @@ export function GuidePage({ navigation }) {
     const state = useHouseholdState()
     const statusText = describeGuideStatus(state)
     // The tab responds to its tap first, and the grid follows in a render of its own.
-    const canRenderGrid = useDeferredValue(true, false)
+    const [canRenderGrid, setCanRenderGrid] = useState(false)
     useFocusEffect(
         useCallback(() => {
             household.setGuideVisible(true)
@@ -56,7 +56,8 @@ export function GuidePage({ navigation }) {
             <View style={styles.banners}>
                 <HouseholdBanners isRelevantDevice={isTuner} />
             </View>
-            <View style={styles.page}>
+            <View style={styles.page} onLayout={() => setCanRenderGrid(true)}>
+                {!canRenderGrid && <ActivityIndicator aria-hidden color={colors.accent} style={styles.page} />}
                 {canRenderGrid && (
                     <GuideGrid channels={state.channels} programmesByChannelId={state.programmesByChannelId} />
                 )}

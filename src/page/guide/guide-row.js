@@ -2,7 +2,8 @@ import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '../../comp/app-text.js'
 import { formatChannelName } from '../../comp/format.js'
-import { spacing } from '../../comp/theme.js'
+import { Icon } from '../../comp/icon.js'
+import { colors, spacing } from '../../comp/theme.js'
 import { Touchable } from '../../comp/touchable.js'
 import { isAiring } from '../../household/guide/programme-list.js'
 import { useAppNavigation } from '../shared/use-app-navigation.js'
@@ -36,6 +37,11 @@ export const GuideRow = memo(function GuideRow({
                     <AppText variant="small" color="secondaryText" numberOfLines={1}>
                         {channel.name}
                     </AppText>
+                    {channel.isDrm && (
+                        <View style={styles.lock}>
+                            <Icon name="lock" color={colors.secondaryText} size={14} />
+                        </View>
+                    )}
                 </Touchable>
             </FixedColumnCell>
             <View style={{ width: layout.timelineWidth }}>
@@ -57,6 +63,7 @@ export const GuideRow = memo(function GuideRow({
 })
 
 const styles = StyleSheet.create({
+    lock: { position: 'absolute', top: spacing.medium, right: spacing.small },
     row: { flexDirection: 'row' },
     channel: {
         flex: 1,

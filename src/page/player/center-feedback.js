@@ -5,13 +5,13 @@ import { Icon } from '../../comp/icon.js'
 import { useSession } from '../../comp/services.js'
 import { colors, CORNER_RADIUS, spacing } from '../../comp/theme.js'
 import { NoticeCode } from '../../player/session.js'
-import { describeNotice } from './player-text.js'
+import { describeNotice, FINISHED_TEXT } from './player-text.js'
 import { useRecentValue } from './use-recent-value.js'
 
 const LIVE_FEEDBACK_DURATION_MS = 1200
 const TEXTS_BY_WAITING_STATE = { connecting: 'Connecting…', buffering: 'Buffering…' }
 
-function describeFeedback({ activeSkip, state }, notice) {
+function describeFeedback({ activeSkip, hasEnded, state }, notice) {
     if (activeSkip) {
         const isBackward = activeSkip.offsetMs <= 0
         return {
@@ -19,6 +19,7 @@ function describeFeedback({ activeSkip, state }, notice) {
             text: `${isBackward ? '−' : '+'}${formatDuration(activeSkip.offsetMs)}`,
         }
     }
+    if (hasEnded) return { icon: 'check', text: FINISHED_TEXT }
     if (notice?.code === NoticeCode.AT_LIVE_EDGE) return { icon: 'television', text: describeNotice(notice) }
     return { text: TEXTS_BY_WAITING_STATE[state] }
 }

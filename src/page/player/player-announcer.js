@@ -4,6 +4,7 @@ import {
     describeNotice,
     describePlaybackError,
     describePosition,
+    FINISHED_TEXT,
     STALL_TEXT,
     UNSUPPORTED_AUDIO_TEXT,
 } from './player-text.js'
@@ -19,5 +20,6 @@ export function PlayerAnnouncer() {
     useAnnouncement(notice && describeNotice(notice), notice)
     useAnnouncement(error ? error.title : session.isStalled && STALL_TEXT)
     useAnnouncement(session.hasUnsupportedAudio && UNSUPPORTED_AUDIO_TEXT)
+    useAnnouncement(session.hasEnded && FINISHED_TEXT)
     return null
 }

@@ -9,6 +9,7 @@ export const ControlLabel = {
     PREVIOUS_CHANNEL: 'Previous channel',
     GO_LIVE: 'Go Live',
 }
+export const FINISHED_TEXT = 'Recording finished'
 export const STALL_TEXT = 'Weak Wi-Fi; HD needs a fast connection'
 export const UNSUPPORTED_AUDIO_TEXT = "This channel's sound (Dolby AC-4) can't be played"
 

@@ -7,10 +7,11 @@ import { colors, MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../c
 import { THUMB_RADIUS } from './buffer-track.js'
 import { ControlLabel } from './player-text.js'
 
-function describeRange({ recording, bufferStartMs, liveEdgeMs }, positionMs, isLive) {
+function describeRange({ recording, errorCode, bufferStartMs, liveEdgeMs }, positionMs, isLive) {
     if (recording) return { positionText: formatDuration(positionMs), rangeText: `of ${formatDuration(liveEdgeMs)}` }
+    const liveText = errorCode === null ? 'Live' : 'Stopped'
     return {
-        positionText: isLive ? 'Live' : `${formatDuration(liveEdgeMs - positionMs)} behind live`,
+        positionText: isLive ? liveText : `${formatDuration(liveEdgeMs - positionMs)} behind live`,
         rangeText: `${formatDuration(liveEdgeMs - bufferStartMs)} in buffer`,
     }
 }
@@ -26,7 +27,7 @@ export function PositionLabels({ positionMs }) {
         <View style={styles.row}>
             {/* The bar states the same position to a screen reader. */}
             <View aria-hidden style={styles.labels}>
-                {isLive && <View style={styles.liveDot} />}
+                {isLive && session.errorCode === null && <View style={styles.liveDot} />}
                 <AppText variant="strong" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
                     {positionText}
                 </AppText>
@@ -44,7 +45,7 @@ export function PositionLabels({ positionMs }) {
 const styles = StyleSheet.create({
     row: {
         flexDirection: 'row',
-        alignItems: 'flex-end',
+        alignItems: 'center',
         gap: spacing.small,
         minHeight: MIN_TOUCH_SIZE,
         paddingHorizontal: THUMB_RADIUS,

@@ -11,6 +11,8 @@ export function QuickGuideSheet({ openerRef, onClose }) {
     const { channelId: playingChannelId } = useSession()
     const controls = useControls()
     const nowMs = useNow()
+    const favorites = listFavorites(channels)
+    const playingIndex = favorites.findIndex((channel) => channel.id === playingChannelId)
 
     function tuneChannel(channelId) {
         onClose()
@@ -20,7 +22,8 @@ export function QuickGuideSheet({ openerRef, onClose }) {
     return (
         <Sheet title="Quick Guide" openerRef={openerRef} onClose={onClose}>
             <ItemList
-                items={listFavorites(channels)}
+                items={favorites}
+                initialIndex={Math.max(0, playingIndex)}
                 emptyState={
                     <EmptyState
                         icon="star"

@@ -7,7 +7,7 @@ import { ControlLabel } from './player-text.js'
 import { SkipButton } from './skip-button.js'
 
 export function TransportControls() {
-    const { isPaused, hasStarted } = useSession()
+    const { isPaused, hasStarted, state } = useSession()
     const controls = useControls()
     return (
         <View style={styles.row}>
@@ -22,6 +22,7 @@ export function TransportControls() {
                 label={isPaused ? 'Play' : 'Pause'}
                 icon={isPaused ? 'play' : 'pause'}
                 iconSize={28}
+                disabled={state === 'error'}
                 color={colors.textOnAccent}
                 pressedColor={colors.pressedAccent}
                 style={styles.pauseButton}

@@ -1,8 +1,9 @@
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { EmptyState } from '../../comp/empty-state.js'
+import { AppText } from '../../comp/app-text.js'
+import { Icon } from '../../comp/icon.js'
 import { useServices, useSession } from '../../comp/services.js'
-import { colors } from '../../comp/theme.js'
+import { colors, spacing } from '../../comp/theme.js'
 import { usePlaybackTitle } from './use-playback-title.js'
 
 export const VideoLayer = memo(function VideoLayer() {
@@ -22,8 +23,14 @@ export const VideoLayer = memo(function VideoLayer() {
                 )
             })}
             {!hasVideo && (
-                <View style={[styles.layer, styles.cover]}>
-                    <EmptyState icon="audio" title={title} message="Radio" />
+                <View style={[styles.layer, styles.cover, styles.radio]}>
+                    <Icon name="audio" color={colors.accent} size={44} />
+                    <View style={styles.radioText}>
+                        <AppText variant="heading" numberOfLines={2}>
+                            {title}
+                        </AppText>
+                        <AppText color="secondaryText">Radio</AppText>
+                    </View>
                 </View>
             )}
         </View>
@@ -31,6 +38,9 @@ export const VideoLayer = memo(function VideoLayer() {
 })
 
 const styles = StyleSheet.create({
-    layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+    layer: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
+    // Centered above the controls.
+    radio: { bottom: '35%', flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.medium },
+    radioText: { flexShrink: 1 },
     cover: { backgroundColor: colors.background },
 })

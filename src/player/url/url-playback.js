@@ -24,7 +24,6 @@ export class UrlPlayback {
         this.seeker = new UrlSeeker({ videoBinding, clock, readAheadMs: recording.hlsUrl ? 0 : VLC_CACHING_MS })
         this.openController = null
         this.isEngineReady = false
-        this.hasEnded = false
         this.isOnLan = true
         this.lastProgressAtMs = 0
 
@@ -53,13 +52,14 @@ export class UrlPlayback {
         this.seeker.requestSeek(session.playheadMs)
         this.lastProgressAtMs = this.clock.getMonotonicMs()
         if (this.isEngineReady) this.seeker.sendSeek(session.liveEdgeMs)
-        else if (this.hasEnded) this.openEngine()
+        else if (session.hasEnded) this.openEngine()
+        this.applyEngineState()
     }
 
     setPaused(isPaused) {
         this.session.isPaused = isPaused
         this.lastProgressAtMs = this.clock.getMonotonicMs()
-        if (this.hasEnded && !isPaused) this.seekTo(0)
+        if (this.session.hasEnded && !isPaused) this.seekTo(0)
         this.applyEngineState()
     }
 
@@ -77,7 +77,7 @@ export class UrlPlayback {
         this.closeEngine()
         this.openController = createChildAbortController(this.signal)
         const { signal } = this.openController
-        this.hasEnded = false
+        this.session.hasEnded = false
         this.lastProgressAtMs = this.clock.getMonotonicMs()
         session.errorCode = null
 
@@ -120,15 +120,19 @@ export class UrlPlayback {
         Object.assign(this.session, { errorCode: isOffNetwork ? PlayerErrorCode.OFF_NETWORK : errorCode, isBuffering: true })
     }
 
+    // A paused engine reports no position, so it plays muted until a seek has converged.
     applyEngineState() {
-        this.videoBinding.update({ isPaused: this.isEngineReady && this.session.isPaused })
-        if (this.isEngineReady && (this.session.isPaused || !this.seeker.isSeeking))
-            this.videoBinding.update({ isCovered: false, isMuted: false })
+        if (!this.isEngineReady) return
+        const { isPaused } = this.session
+        const { isSeeking } = this.seeker
+        this.videoBinding.update({ isPaused: isPaused && !isSeeking, isMuted: isPaused && isSeeking })
+        if (!isSeeking) this.videoBinding.update({ isCovered: false })
     }
 
     checkProgress() {
         const { session } = this
-        const silentMs = session.isPaused ? 0 : this.clock.getMonotonicMs() - this.lastProgressAtMs
+        const isEnginePaused = session.isPaused && !this.seeker.isSeeking
+        const silentMs = isEnginePaused ? 0 : this.clock.getMonotonicMs() - this.lastProgressAtMs
         session.isBuffering = silentMs > BUFFERING_THRESHOLD_MS
         session.isStalled = session.hasStarted && silentMs > STALL_THRESHOLD_MS
         if (silentMs > PROGRESS_TIMEOUT_MS) this.fail(DeviceErrorCode.TIMEOUT)
@@ -162,7 +166,7 @@ export class UrlPlayback {
         const isNearEnd = this.lastFraction > 0.98 || session.liveEdgeMs - session.playheadMs <= 2 * END_SEEK_MARGIN_MS
         if (!isNearEnd) return this.fail(DeviceErrorCode.UNREACHABLE)
         this.closeEngine()
-        this.hasEnded = true
+        this.session.hasEnded = true
         Object.assign(session, { isPaused: true, playheadMs: session.liveEdgeMs })
     }
 }

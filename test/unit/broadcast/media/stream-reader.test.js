@@ -128,3 +128,12 @@ test('corrupted bytes never throw, and never move the timeline far', () => {
         for (const { ptsMs } of readStream([bytes]).frames) assertAtMost(Math.abs(ptsMs), 30_000)
     })
 })
+
+test('an audio frame that a backward jump cuts short does not start another segment', () => {
+    const packets = splitIntoChunks(STREAM, PACKET_SIZE)
+    const isAudio = (packet) => readPid(packet, 1) === 0x34
+    const truncatedPass = packets.slice(0, packets.findLastIndex(isAudio))
+    const lateAudioPass = packets.filter((packet, index) => !isAudio(packet) || index > packets.length / 3)
+    const { frames } = readStream([...truncatedPass, ...lateAudioPass])
+    assert.equal(frames.filter((frame) => frame.isSegmentStart).length, 2)
+})
