@@ -137,3 +137,19 @@ test('the Quick Guide opens at the playing channel', async ({ app, player }) => 
     await player.tapOverlayControl('Quick Guide')
     await expect(app.findControl(/^4 Station 4, Watching/)).toBeInViewport()
 })
+
+test('nothing renders while a channel plays with the overlay hidden', async ({ app, player, page }) => {
+    await app.launch({ deviceKeys: ['cableTuner'], favoriteNumbers: ['448'] })
+    await app.tapControl(/^448 /)
+    await player.expectPictureToAdvance()
+    await expect(app.findControl('Close')).toBeHidden()
+    await player.expectPictureToAdvance()
+    await page.evaluate(() => {
+        window.commitCount = 0
+        window.__REACT_DEVTOOLS_GLOBAL_HOOK__.onCommitFiberRoot = () => window.commitCount++
+    })
+    await player.expectPictureToAdvance(5500)
+    expect(await page.evaluate(() => window.commitCount)).toBe(0)
+    await player.tapOverlayControl('Pause')
+    expect(await page.evaluate(() => window.commitCount)).toBeGreaterThan(0)
+})
