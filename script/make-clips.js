@@ -67,7 +67,12 @@ function makeAudioClip() {
             createChime(frequencyHz),
         ]),
         tracks.flatMap(({ channelCount, bitrate }, index) => [
-            ...['-map', String(index), `-ac:a:${index}`, String(channelCount), `-b:a:${index}`, bitrate],
+            '-map',
+            String(index),
+            `-ac:a:${index}`,
+            String(channelCount),
+            `-b:a:${index}`,
+            bitrate,
         ]),
         ['-c:a', 'ac3', '-pat_period', '10', '-sdt_period', '1000', '-f', 'mpegts', getClipPath('audio')],
     ])

@@ -60,13 +60,12 @@ describe('the HLS view', () => {
     function renderHlsView() {
         const listeners = {}
         const player = {
-            ...{
-                duration: 200,
-                status: 'readyToPlay',
-                availableAudioTracks: [],
-                availableSubtitleTracks: [{ language: 'en' }],
-            },
-            ...{ play() {}, pause() {} },
+            duration: 200,
+            status: 'readyToPlay',
+            availableAudioTracks: [],
+            availableSubtitleTracks: [{ language: 'en' }],
+            play() {},
+            pause() {},
             addListener(eventName, listener) {
                 listeners[eventName] = listener
                 return { remove() {} }

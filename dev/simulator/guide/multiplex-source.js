@@ -15,7 +15,7 @@ const FIRST_ETT_PID = 0x1e00
 // Later slots repeat less often, as on air.
 const REPEAT_MS_BY_SLOT = [500, 1000]
 const DEFAULT_REPEAT_MS = 3000
-// Stands in for the multiplex's audio and video, which a guide reader skips.
+// Replaces the multiplex's audio and video, which a guide reader skips.
 const FILLER_PACKETS = getNullPackets(40 * PACKET_SIZE)
 
 function createCarousel(stations, utcMs) {

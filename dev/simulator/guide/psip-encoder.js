@@ -22,8 +22,11 @@ function getEventId(programme) {
 /** `tables` holds `{ tableType, pid }`. */
 export function encodeMgt(tables, version) {
     const entries = tables.flatMap(({ tableType, pid }) => [
-        ...[...encodeUint16(tableType), ...encodeUint16(0xe000 | pid), 0xe0 | (version & 0x1f)],
-        ...[...encodeUint32(0), ...NO_DESCRIPTORS],
+        ...encodeUint16(tableType),
+        ...encodeUint16(0xe000 | pid),
+        0xe0 | (version & 0x1f),
+        ...encodeUint32(0),
+        ...NO_DESCRIPTORS,
     ])
     const body = [PROTOCOL_VERSION, ...encodeUint16(tables.length), ...entries, ...NO_DESCRIPTORS]
     return encodeSection({ tableId: 0xc7, tableIdExtension: 0, version, body })
@@ -37,8 +40,14 @@ export function encodeTvct(stations) {
         return [
             ...Buffer.from(name.slice(0, 7).padEnd(7, '\0'), 'utf16le').swap16(),
             ...encodeUint32(0xf0000000 | (major << 18) | (minor << 8) | modulationMode),
-            ...[...encodeUint32(0), ...encodeUint16(transportStreamId), ...encodeUint16(programNumber)],
-            ...[0x0d, clipName ? 0xc2 : 0xc3, ...encodeUint16(programNumber), 0xfc, 0x00],
+            ...encodeUint32(0),
+            ...encodeUint16(transportStreamId),
+            ...encodeUint16(programNumber),
+            0x0d,
+            clipName ? 0xc2 : 0xc3,
+            ...encodeUint16(programNumber),
+            0xfc,
+            0x00,
         ]
     })
     const body = [PROTOCOL_VERSION, stations.length, ...entries, 0xfc, 0x00]
@@ -55,8 +64,13 @@ export function encodeEit(sourceId, programmes, version) {
         const title = encodeMultipleString(programme.title)
         const durationSec = (programme.endAt - programme.startAt) / 1000
         return [
-            ...[...encodeUint16(0xc000 | getEventId(programme)), ...encodeGpsTime(programme.startAt)],
-            ...[0xd0, ...encodeUint16(durationSec), title.length, ...title, ...NO_DESCRIPTORS],
+            ...encodeUint16(0xc000 | getEventId(programme)),
+            ...encodeGpsTime(programme.startAt),
+            0xd0,
+            ...encodeUint16(durationSec),
+            title.length,
+            ...title,
+            ...NO_DESCRIPTORS,
         ]
     })
     const body = [PROTOCOL_VERSION, programmes.length, ...events]

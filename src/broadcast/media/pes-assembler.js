@@ -1,4 +1,5 @@
 import { readUint16 } from '../../common/bytes.js'
+import { ByteBuffer } from '../byte-buffer.js'
 import { ContinuityChecker } from '../continuity-checker.js'
 import {
     CONTINUITY_COUNTER_MASK,
@@ -11,7 +12,6 @@ import {
 } from '../packet.js'
 import { PES_PREFIX_SIZE } from './pes.js'
 
-const INITIAL_CAPACITY = 64 * PACKET_SIZE
 // Above any broadcast picture; bounds memory if a PID never starts a new PES packet.
 const MAX_PES_SIZE = 4 * 1024 * 1024
 
@@ -19,7 +19,7 @@ const MAX_PES_SIZE = 4 * 1024 * 1024
 export class PesAssembler {
     constructor(onPes) {
         this.onPes = onPes
-        this.buffer = new Uint8Array(INITIAL_CAPACITY)
+        this.buffer = new ByteBuffer()
         this.reset()
     }
 
@@ -30,7 +30,7 @@ export class PesAssembler {
     }
 
     discardPes() {
-        this.length = 0
+        this.buffer.length = 0
         this.remainingPayloadSize = 0
     }
 
@@ -54,17 +54,17 @@ export class PesAssembler {
         if (this.remainingPayloadSize > 0) {
             const skippedHeaderSize = ((runEndOffset - secondPacketOffset) / PACKET_SIZE) * PACKET_HEADER_SIZE
             this.remainingPayloadSize -= runEndOffset - payloadOffset - skippedHeaderSize
-            this.appendPackets(bytes, packetOffset, runEndOffset)
-            if (this.remainingPayloadSize <= 0 || this.length > MAX_PES_SIZE) this.emitPes()
+            this.buffer.append(bytes.subarray(packetOffset, runEndOffset))
+            if (this.remainingPayloadSize <= 0 || this.buffer.length > MAX_PES_SIZE) this.emitPes()
         }
         return runEndOffset
     }
 
     /** Emits the PES packet in progress, complete or not. */
     emitPes() {
-        const length = this.length
+        const { bytes, length } = this.buffer
         this.discardPes()
-        if (length > 0) this.onPes(this.buffer.subarray(0, length))
+        if (length > 0) this.onPes(bytes.subarray(0, length))
     }
 
     // Hot path: nearly all packets are payload-only continuations, and each costs three comparisons here.
@@ -89,16 +89,5 @@ export class PesAssembler {
         }
         this.continuity.lastCounter = (counter - 1) & counterMask
         return offset
-    }
-
-    appendPackets(bytes, startOffset, endOffset) {
-        const newLength = this.length + endOffset - startOffset
-        if (newLength > this.buffer.length) {
-            const largerBuffer = new Uint8Array(2 * newLength)
-            largerBuffer.set(this.buffer)
-            this.buffer = largerBuffer
-        }
-        this.buffer.set(bytes.subarray(startOffset, endOffset), this.length)
-        this.length = newLength
     }
 }

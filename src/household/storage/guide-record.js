@@ -14,8 +14,12 @@ function encodeRow(channelId, programmes, { hours, hasSynopsis }, nowMs) {
     const entries = programmes
         .filter(({ startAt }) => startAt <= nowMs + hours * HOUR_MS)
         .map(({ deviceId, startAt, endAt, title, episodeTitle, synopsis }) => [
-            ...[sourceIds.indexOf(deviceId), startAt / 1000, (endAt - startAt) / 1000],
-            ...[title, episodeTitle, hasSynopsis ? synopsis : null],
+            sourceIds.indexOf(deviceId),
+            startAt / 1000,
+            (endAt - startAt) / 1000,
+            title,
+            episodeTitle,
+            hasSynopsis ? synopsis : null,
         ])
     return { channelId, sourceIds, entries }
 }

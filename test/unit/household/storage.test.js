@@ -65,7 +65,9 @@ test('devices, channels, favorites, settings and the guide survive a restart', a
     await home.clock.advance(0)
 
     const describeState = ({ devices, channels, settings, programmesByChannelId }) => ({
-        ...{ devices, channels, settings },
+        devices,
+        channels,
+        settings,
         programmes: channels.map(({ id }) =>
             programmesByChannelId.get(id)?.map(({ title, synopsis, endAt }) => [title, synopsis, endAt]),
         ),
