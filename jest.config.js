@@ -1,4 +1,5 @@
 export default {
+    maxWorkers: 3,
     testTimeout: 120_000,
     projects: ['ios', 'android'].map((platform) => ({
         displayName: platform,

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native'
-import { useCallback, useState } from 'react'
+import { useCallback, useEffect, useState } from 'react'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { isTuner } from '../../common/device.js'
@@ -14,6 +14,8 @@ import { Route } from '../routes.js'
 import { HouseholdBanners } from '../shared/household-banners.js'
 import { GuideGrid } from './guide-grid.js'
 
+// One frame.
+const GRID_DELAY_MS = 16
 const TEXTS_BY_GUIDE_STATUS = {
     reading: 'Updating listings…',
     'waiting-for-tuner': 'Listings update when a spare tuner is free.',
@@ -26,11 +28,12 @@ function describeGuideStatus(state) {
 }
 
 export function GuidePage({ navigation }) {
-    const { household } = useServices()
+    const { household, clock } = useServices()
     const state = useHouseholdState()
     const statusText = describeGuideStatus(state)
     // The tab responds to its tap first, and the grid follows in a render of its own.
     const [canRenderGrid, setCanRenderGrid] = useState(false)
+    useEffect(() => clock.startTimeout(() => setCanRenderGrid(true), GRID_DELAY_MS), [clock])
     useFocusEffect(
         useCallback(() => {
             household.setGuideVisible(true)
@@ -56,7 +59,7 @@ export function GuidePage({ navigation }) {
             <View style={styles.banners}>
                 <HouseholdBanners isRelevantDevice={isTuner} />
             </View>
-            <View style={styles.page} onLayout={() => setCanRenderGrid(true)}>
+            <View style={styles.page}>
                 {!canRenderGrid && <ActivityIndicator aria-hidden color={colors.accent} style={styles.page} />}
                 {canRenderGrid && (
                     <GuideGrid channels={state.channels} programmesByChannelId={state.programmesByChannelId} />

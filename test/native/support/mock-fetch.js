@@ -1,6 +1,10 @@
+import { setMaxListeners } from 'node:events'
 import { readFileSync } from 'node:fs'
 import { readPcrMs } from '../../../dev/worker/paced-input.js'
 import { PACKET_SIZE } from '../../../src/broadcast/packet.js'
+
+// Every pending probe of a discovery listens to its one signal, which Node would report as a leak.
+setMaxListeners(100)
 
 const CHUNK_INTERVAL_MS = 100
 const STREAM = readFileSync(process.env.NATIVE_TEST_STREAM_PATH)
