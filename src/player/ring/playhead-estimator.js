@@ -54,14 +54,19 @@ export class PlayheadEstimator {
         this.runStartedAtMs = isRunning ? this.clock.getMonotonicMs() : null
     }
 
+    /** False for a report from before the last seek. */
+    isPlausibleReadTime(readTimeMs) {
+        const distanceMs = readTimeMs - this.seekTimeMs
+        return distanceMs >= -MAX_SEEK_UNDERSHOOT_MS && distanceMs <= this.runningMs + MAX_READ_AHEAD_MS
+    }
+
     reportReadTime(readTimeMs) {
         const { runningMs } = this
         if (runningMs < STALE_EVENT_WINDOW_MS) return
         // The picture cannot be later than this, so the engine reads at least `minReadAheadMs` ahead.
         const maxPlayheadMs = this.seekTimeMs + runningMs
         const minReadAheadMs = readTimeMs - maxPlayheadMs
-        const isFromBeforeSeek = readTimeMs < this.seekTimeMs - MAX_SEEK_UNDERSHOOT_MS || minReadAheadMs > MAX_READ_AHEAD_MS
-        if (!this.isConfirmed && isFromBeforeSeek) return
+        if (!this.isConfirmed && !this.isPlausibleReadTime(readTimeMs)) return
 
         if (runningMs < CALIBRATION_WINDOW_MS) {
             const isExcessive = minReadAheadMs > this.expectedReadAheadMs + MIN_EXCESS_READ_AHEAD_MS

@@ -4,7 +4,7 @@ import { UnderrunGuard } from './underrun-guard.js'
 import { INITIAL_REFILL_BYTES, MIN_OPEN_FILE_BYTES, VlcReadCache } from './vlc-read-cache.js'
 
 // A seek is a fraction of the file size, so the file must not grow until the engine has applied it.
-const SEEK_WRITE_DELAY_MS = 120
+const MAX_SEEK_WRITE_DELAY_MS = 1000
 // libVLC takes the fraction as a 32-bit float; rounding up would pass the keyframe's first packet.
 const FRACTION_PRECISION = 2 ** -23
 // Data keeps arriving while the first engine opens, so it may be mounted this much early.
@@ -23,7 +23,7 @@ export class RingController {
         // An engine instance plays one cycle only, because it caches bytes that a later cycle overwrites.
         this.engine = null
         this.pendingSeek = { timeMs: 0, isEviction: false }
-        this.lastSeekAtMs = -Infinity
+        this.writesDelayedUntilMs = -Infinity
         this.isPaused = false
         this.hasStarted = false
         this.failureCount = 0
@@ -53,7 +53,7 @@ export class RingController {
     }
 
     get canWrite() {
-        return this.clock.getMonotonicMs() - this.lastSeekAtMs >= SEEK_WRITE_DELAY_MS
+        return this.clock.getMonotonicMs() >= this.writesDelayedUntilMs
     }
 
     /** Returns the time at which a seek to `timeMs` would land. */
@@ -85,6 +85,8 @@ export class RingController {
         this.checkEviction()
         this.checkEngineProgress()
         if (this.pendingSeek !== null && !this.hasFailed) this.trySeek()
+        // An engine without a picture has not been paused, so it does not need the larger margin for resuming.
+        if (this.engine?.hasPicture === false) this.guard.reset()
         this.guard.update(this.pendingSeek?.isEviction ? Infinity : this.readableEndMs - this.playheadMs)
         if (this.engine !== null) this.applyEngineState()
     }
@@ -133,7 +135,7 @@ export class RingController {
             this.videoBinding.seek(Math.max(0, keyframe.offset / buffer.fileSize - FRACTION_PRECISION))
             this.engine.readCache.recordSeek(keyframe.offset, this.engine.awaitsFirstSeek)
             this.engine.awaitsFirstSeek = false
-            this.lastSeekAtMs = this.clock.getMonotonicMs()
+            this.writesDelayedUntilMs = this.clock.getMonotonicMs() + MAX_SEEK_WRITE_DELAY_MS
         } else {
             const needsSeek = keyframe.offset > 0
             this.openEngine(keyframe.cycle, needsSeek)
@@ -211,7 +213,9 @@ export class RingController {
         // After a wrap the file does not end at the write position, so an overrun reads the previous cycle instead.
         if (estimator.isConfirmed && writeDistanceBytes < 0) return this.handleOverrun()
 
-        estimator.reportReadTime(this.buffer.index.getTimeAtOffset(engine.cycle, readOffset))
+        const readTimeMs = this.buffer.index.getTimeAtOffset(engine.cycle, readOffset)
+        if (estimator.isPlausibleReadTime(readTimeMs)) this.writesDelayedUntilMs = -Infinity
+        estimator.reportReadTime(readTimeMs)
         if (!estimator.isConfirmed) return
         engine.readCache.recordReadOffset(readOffset)
         if (!engine.readCache.canContinue(writeDistanceBytes)) this.closeEngine(this.playheadMs)
