@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os'
 import { defineConfig } from '@playwright/test'
 import { CHROMIUM_LAUNCH_OPTIONS, PHONE_CONTEXT_OPTIONS } from './test/browser/support/chromium.js'
 
@@ -5,8 +6,8 @@ export default defineConfig({
     testDir: 'test/browser',
     globalSetup: './test/browser/support/start-bundler.js',
     fullyParallel: true,
-    // The tests mostly wait for video to play in real time.
-    workers: 3,
+    // The tests play video in real time, so each worker needs a core to itself.
+    workers: Math.min(3, Math.max(1, availableParallelism() - 1)),
     timeout: 120_000,
     expect: { timeout: 15_000 },
     reporter: 'list',
