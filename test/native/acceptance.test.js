@@ -7,11 +7,10 @@ test('acceptance 11: the action "Skip back 7 seconds" moves the playhead and ann
     await launchAndWatch()
     await advanceTime(10_000)
     await activateControl('Pause')
-    await advanceTime(60_000)
+    await advanceTime(59_000)
     const playheadSec = getPlayheadSec()
 
     await performAction('Video, 4 News', 'Skip back 7 seconds')
     expect(playheadSec - getPlayheadSec()).toBe(7)
-    // A skip lands on the keyframe before its target.
-    expect(getLastAnnouncement()).toMatch(/^1 minute [78] seconds behind live$/)
+    expect(getLastAnnouncement()).toBe('1 minute 7 seconds behind live')
 })
