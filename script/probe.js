@@ -1,5 +1,5 @@
 import { systemClock } from '../src/common/clock.js'
-import { DeviceKind } from '../src/common/device.js'
+import { isTuner } from '../src/common/device.js'
 import { parseAddress } from '../src/device/address.js'
 import { DeviceClient } from '../src/device/device-client.js'
 import { runCommand } from './command-line.js'
@@ -15,7 +15,7 @@ async function probeAddress(addressText) {
     const report = { devices: await deviceClient.getDevices(addressText), channels: [], recordings: [] }
     for (const device of report.devices) {
         try {
-            if (device.kind === DeviceKind.TUNER) report.channels.push(...(await deviceClient.getLineup(device)))
+            if (isTuner(device)) report.channels.push(...(await deviceClient.getLineup(device)))
             else report.recordings.push(...(await deviceClient.getRecordings(device)).map(formatRecording))
         } catch (error) {
             device.error = { code: error.code, message: error.message }

@@ -2,6 +2,7 @@
 
 export const PACKET_SIZE = 188
 export const PACKET_HEADER_SIZE = 4
+export const MAX_PAYLOAD_SIZE = PACKET_SIZE - PACKET_HEADER_SIZE
 export const SYNC_BYTE = 0x47
 export const PAT_PID = 0x0000
 export const NULL_PID = 0x1fff
@@ -19,6 +20,14 @@ export const CONTINUITY_COUNTER_MASK = 0x0f
 /** Reads a 13-bit PID field, in a packet header or in a table. */
 export function readPid(bytes, offset) {
     return ((bytes[offset] & 0x1f) << 8) | bytes[offset + 1]
+}
+
+/** `controlByte` is byte 3: its flags and the continuity counter. */
+export function writePacketHeader(bytes, packetOffset, { pid, isUnitStart = false, controlByte }) {
+    bytes[packetOffset] = SYNC_BYTE
+    bytes[packetOffset + 1] = (isUnitStart ? PAYLOAD_UNIT_START_FLAG : 0) | (pid >> 8)
+    bytes[packetOffset + 2] = pid & 0xff
+    bytes[packetOffset + 3] = controlByte
 }
 
 export function getPayloadOffset(bytes, packetOffset) {

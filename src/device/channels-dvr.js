@@ -1,10 +1,10 @@
 import { groupBy } from '../common/collection.js'
-import { DeviceKind } from '../common/device.js'
+import { createAddressId, DeviceKind } from '../common/device.js'
 import { createProgramme } from '../common/programme.js'
+import { fetchDvrList } from './dvr-list.js'
 import { createRecording } from './recording.js'
 import { readFlag, readName, readNumber, readRows } from './reply-fields.js'
 
-const LIST_TIMEOUT_MS = 20_000
 // Three hours of a cable lineup are already several megabytes.
 const GUIDE_WINDOW_SEC = 3 * 3600
 const FULL_DAY_WINDOW_COUNT = 9
@@ -12,7 +12,7 @@ const FULL_DAY_WINDOW_COUNT = 9
 export function parseChannelsStatus(reply, location) {
     if (readName(reply.name) !== 'channels-dvr') return []
     const identity = {
-        id: `${location.ip}:${location.port}`,
+        id: createAddressId(location),
         kind: DeviceKind.DVR,
         name: 'Channels DVR',
         model: 'Channels DVR',
@@ -40,7 +40,7 @@ function parseRecording(row, device) {
 
 export async function fetchChannelsRecordings(http, device, signal) {
     const url = `${device.baseUrl}/api/v1/all?source=recordings&sort=date_added&order=desc`
-    const rows = readRows(await http.getJson(url, { signal, timeoutMs: LIST_TIMEOUT_MS }), 'recording list')
+    const rows = await fetchDvrList(http, url, 'recording list', signal)
     return rows.map((row) => parseRecording(row, device)).filter(Boolean)
 }
 
@@ -68,11 +68,8 @@ export async function fetchChannelsGuide(http, device, { channels, isFullDay, si
     const nowSec = Math.floor(http.clock.getUtcMs() / 1000)
     for (let windowIndex = 0; windowIndex < (isFullDay ? FULL_DAY_WINDOW_COUNT : 1); windowIndex++) {
         const query = `time=${nowSec + windowIndex * GUIDE_WINDOW_SEC}&duration=${GUIDE_WINDOW_SEC}`
-        const reply = await http.getJson(`${device.baseUrl}/devices/ANY/guide?${query}`, {
-            signal,
-            timeoutMs: LIST_TIMEOUT_MS,
-        })
-        const programmes = readRows(reply, 'guide').flatMap((row) => {
+        const rows = await fetchDvrList(http, `${device.baseUrl}/devices/ANY/guide?${query}`, 'guide', signal)
+        const programmes = rows.flatMap((row) => {
             const airings = readRows(row.Airings ?? null, 'Airings')
             return matchChannels(row.Channel, channelsByNumber).flatMap((channel) =>
                 airings.map((airing) => parseAiring(airing, channel)),

@@ -1,4 +1,4 @@
-import { DeviceKind } from '../common/device.js'
+import { createAddressId, DeviceKind } from '../common/device.js'
 import { isPrivateAddress } from './address.js'
 import { readFlag, readName, readNumber } from './reply-fields.js'
 import { rebuildReportedUrl } from './reported-url.js'
@@ -30,7 +30,7 @@ export function parseDiscoverReply(reply, location) {
     }
     if (storageUrl !== null) {
         devices.push({
-            id: readName(reply.StorageID) ?? `${location.ip}:${location.port}`,
+            id: readName(reply.StorageID) ?? createAddressId(location),
             kind: DeviceKind.DVR,
             name: devices.length > 0 ? `${name} DVR` : name,
             ...sharedFields,

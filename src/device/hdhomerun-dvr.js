@@ -1,9 +1,9 @@
 import { runConcurrently } from '../common/collection.js'
+import { fetchDvrList } from './dvr-list.js'
 import { createRecording } from './recording.js'
-import { readNumber, readRows } from './reply-fields.js'
+import { readNumber } from './reply-fields.js'
 import { rebuildReportedUrl } from './reported-url.js'
 
-const LIST_TIMEOUT_MS = 20_000
 // Android allows five connections to one host; one stays free for pings and one for a stream.
 const SERIES_REQUEST_CONCURRENCY = 3
 
@@ -26,8 +26,7 @@ function parseRecording(row, device) {
 }
 
 export async function fetchHdhomerunRecordings(http, device, signal) {
-    const fetchRows = async (url) =>
-        readRows(await http.getJson(url, { signal, timeoutMs: LIST_TIMEOUT_MS }), 'recording list')
+    const fetchRows = (url) => fetchDvrList(http, url, 'recording list', signal)
     const rows = await fetchRows(device.storageUrl)
     const seriesUrls = rows.map((row) => rebuildReportedUrl(row.EpisodesURL, device.ip)).filter(Boolean)
     await runConcurrently(seriesUrls, SERIES_REQUEST_CONCURRENCY, async (url) => rows.push(...(await fetchRows(url))))

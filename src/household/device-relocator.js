@@ -1,5 +1,5 @@
 import { createChildAbortController } from '../common/abort.js'
-import { DeviceStatus } from '../common/device.js'
+import { createAddressId, DeviceStatus } from '../common/device.js'
 import { MINUTE_MS } from '../common/number.js'
 
 // A background scan uses fewer connections than one that the user waits for, and backs off while it finds nothing.
@@ -30,7 +30,7 @@ export class DeviceRelocator {
     /** A server with no hardware id is identified by its address, so it cannot be recognized at another. */
     listMissingDevices() {
         return this.state.devices.filter(
-            ({ id, ip, port, status }) => status === DeviceStatus.OFFLINE && id !== `${ip}:${port}`,
+            (device) => device.status === DeviceStatus.OFFLINE && device.id !== createAddressId(device),
         )
     }
 

@@ -1,5 +1,5 @@
 import { DeviceError, DeviceErrorCode, getDeviceErrorCode, NO_RESPONSE_CODES } from '../common/device-error.js'
-import { DeviceKind, DeviceStatus } from '../common/device.js'
+import { DeviceStatus, isTuner } from '../common/device.js'
 import { normalizeText } from '../common/text.js'
 import { findDevice } from './household-state.js'
 
@@ -19,7 +19,7 @@ export class DeviceStore {
 
     /** Saves a described device with its lineup. A device that is already saved is updated, and keeps its name. */
     async addDevice(description, { addedBy, signal }) {
-        const channels = description.kind === DeviceKind.TUNER ? await this.fetchInitialLineup(description, signal) : null
+        const channels = isTuner(description) ? await this.fetchInitialLineup(description, signal) : null
         if (signal?.aborted) throw new DeviceError(DeviceErrorCode.ABORTED, `adding device ${description.id} was aborted`)
 
         if (!findDevice(this.state, description.id)) {
@@ -39,7 +39,7 @@ export class DeviceStore {
         Object.assign(device, changes, { lastSeenAt: this.clock.getUtcMs() })
         if (hasChanged) this.storage.saveDevice(device)
 
-        if (previousIp !== device.ip && device.kind === DeviceKind.TUNER) {
+        if (previousIp !== device.ip && isTuner(device)) {
             const moveChannel = (channel) => ({ ...channel, streamUrl: channel.streamUrl.replace(previousIp, device.ip) })
             this.channelStore.setLineup(device.id, this.channelStore.getLineup(device.id).map(moveChannel))
         }

@@ -2,15 +2,14 @@ import { writePesTimestamps } from '../../../src/broadcast/media/pes.js'
 import {
     ADAPTATION_FIELD_FLAG,
     getNextContinuityCounter,
+    MAX_PAYLOAD_SIZE,
     PACKET_HEADER_SIZE,
     PACKET_SIZE,
     PAYLOAD_FLAG,
-    PAYLOAD_UNIT_START_FLAG,
-    SYNC_BYTE,
+    writePacketHeader,
 } from '../../../src/broadcast/packet.js'
 import { encodeUint16 } from '../../../src/broadcast/table/section-writer.js'
 
-const PAYLOAD_SIZE = PACKET_SIZE - PACKET_HEADER_SIZE
 const VIDEO_HEADER = Buffer.from([0, 0, 1, 0xe0, 0, 0, 0x84, 0xc0, 10, 0x30, 0, 0, 0, 0, 0x10, 0, 0, 0, 0])
 
 /** Splits the frames of one PID into transport stream packets. */
@@ -30,16 +29,14 @@ export class PesPacketizer {
     }
 
     packetizePes(pes, pts, dts) {
-        const packets = Buffer.alloc(Math.ceil(pes.length / PAYLOAD_SIZE) * PACKET_SIZE, 0xff)
-        for (let pesOffset = 0, offset = 0; pesOffset < pes.length; pesOffset += PAYLOAD_SIZE, offset += PACKET_SIZE) {
-            const stuffingSize = Math.max(0, pesOffset + PAYLOAD_SIZE - pes.length)
+        const packets = Buffer.alloc(Math.ceil(pes.length / MAX_PAYLOAD_SIZE) * PACKET_SIZE, 0xff)
+        for (let pesOffset = 0, offset = 0; pesOffset < pes.length; pesOffset += MAX_PAYLOAD_SIZE, offset += PACKET_SIZE) {
+            const stuffingSize = Math.max(0, pesOffset + MAX_PAYLOAD_SIZE - pes.length)
             this.continuityCounter = getNextContinuityCounter(this.continuityCounter)
-            packets[offset] = SYNC_BYTE
-            packets[offset + 1] = (pesOffset === 0 ? PAYLOAD_UNIT_START_FLAG : 0) | (this.pid >> 8)
-            packets[offset + 2] = this.pid
-            packets[offset + 3] = (stuffingSize > 0 ? ADAPTATION_FIELD_FLAG : 0) | PAYLOAD_FLAG | this.continuityCounter
+            const controlByte = (stuffingSize > 0 ? ADAPTATION_FIELD_FLAG : 0) | PAYLOAD_FLAG | this.continuityCounter
+            writePacketHeader(packets, offset, { pid: this.pid, isUnitStart: pesOffset === 0, controlByte })
             if (stuffingSize > 0) packets.set([stuffingSize - 1, 0], offset + PACKET_HEADER_SIZE)
-            pes.copy(packets, offset + PACKET_HEADER_SIZE + stuffingSize, pesOffset, pesOffset + PAYLOAD_SIZE)
+            pes.copy(packets, offset + PACKET_HEADER_SIZE + stuffingSize, pesOffset, pesOffset + MAX_PAYLOAD_SIZE)
         }
         writePesTimestamps(packets, pts, dts)
         return packets

@@ -1,5 +1,6 @@
 // Edits compressed pictures, so that a few short clips can serve as any number of channels that never repeat their clock.
 
+import { countBytes } from '../../../src/common/bytes.js'
 import { FRAME_CODE_CELL_COUNT, FRAME_CODE_LUMA_STEP } from './clip-catalog.js'
 import { encodeFlatSlice } from './mpeg2-slice-encoder.js'
 import { GLYPH_HEIGHT, renderTextColumns } from './pixel-font.js'
@@ -75,6 +76,5 @@ function editH264Picture(frame, { captionData }) {
 /** Inserts `captionData`, and in MPEG-2 draws `frameNumber` and `textLines`. Zero stuffing pads the result to `minSize`. */
 export function editPicture(clip, frame, edits, minSize) {
     const units = clip.codec === 'mpeg2' ? editMpeg2Picture(clip, frame, edits) : editH264Picture(frame, edits)
-    const size = units.reduce((total, unit) => total + unit.length, 0)
-    return Buffer.concat(units, Math.max(size, minSize))
+    return Buffer.concat(units, Math.max(countBytes(units), minSize))
 }

@@ -1,6 +1,14 @@
 import { TIMESTAMP_MODULUS } from '../media/pes.js'
-import { ADAPTATION_FIELD_FLAG, NULL_PID, PACKET_HEADER_SIZE, PACKET_SIZE, PAYLOAD_FLAG, SYNC_BYTE } from '../packet.js'
-import { encodeUint16, encodeUint32 } from '../table/section-writer.js'
+import {
+    ADAPTATION_FIELD_FLAG,
+    MAX_PAYLOAD_SIZE,
+    NULL_PID,
+    PACKET_HEADER_SIZE,
+    PACKET_SIZE,
+    PAYLOAD_FLAG,
+    writePacketHeader,
+} from '../packet.js'
+import { encodeUint32 } from '../table/section-writer.js'
 
 const PCR_FLAG = 0x10
 
@@ -8,7 +16,8 @@ const PCR_FLAG = 0x10
 export function createPcrPacket(pid, pcrTicks) {
     const pcrBase = pcrTicks % TIMESTAMP_MODULUS
     const packet = new Uint8Array(PACKET_SIZE).fill(0xff)
-    packet.set([SYNC_BYTE, pid >> 8, pid & 0xff, ADAPTATION_FIELD_FLAG, PACKET_SIZE - PACKET_HEADER_SIZE - 1, PCR_FLAG])
+    writePacketHeader(packet, 0, { pid, controlByte: ADAPTATION_FIELD_FLAG })
+    packet.set([MAX_PAYLOAD_SIZE - 1, PCR_FLAG], PACKET_HEADER_SIZE)
     packet.set(encodeUint32(Math.floor(pcrBase / 2)), 6)
     packet.set([((pcrBase % 2) << 7) | 0x7e, 0], 10)
     return packet
@@ -16,8 +25,8 @@ export function createPcrPacket(pid, pcrTicks) {
 
 function createNullPackets(byteCount) {
     const packets = new Uint8Array(byteCount).fill(0xff)
-    const header = [SYNC_BYTE, ...encodeUint16(NULL_PID), PAYLOAD_FLAG]
-    for (let offset = 0; offset + PACKET_SIZE <= byteCount; offset += PACKET_SIZE) packets.set(header, offset)
+    const header = { pid: NULL_PID, controlByte: PAYLOAD_FLAG }
+    for (let offset = 0; offset + PACKET_SIZE <= byteCount; offset += PACKET_SIZE) writePacketHeader(packets, offset, header)
     return packets
 }
 

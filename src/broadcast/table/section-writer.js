@@ -1,15 +1,14 @@
 import { concatenateBytes } from '../../common/bytes.js'
 import {
     getNextContinuityCounter,
+    MAX_PAYLOAD_SIZE,
     PACKET_HEADER_SIZE,
     PACKET_SIZE,
     PAYLOAD_FLAG,
-    PAYLOAD_UNIT_START_FLAG,
-    SYNC_BYTE,
+    writePacketHeader,
 } from '../packet.js'
 import { computeCrc32, CRC_SIZE } from './section.js'
 
-const PAYLOAD_SIZE = PACKET_SIZE - PACKET_HEADER_SIZE
 const SYNTAX_HEADER_SIZE = 5
 
 export function encodeUint16(value) {
@@ -41,14 +40,16 @@ export class SectionPacketizer {
 
     packetizeSection(pid, sectionBytes) {
         const payload = concatenateBytes([[0], sectionBytes])
-        const packets = new Uint8Array(Math.ceil(payload.length / PAYLOAD_SIZE) * PACKET_SIZE).fill(0xff)
-        for (let index = 0; index * PAYLOAD_SIZE < payload.length; index++) {
+        const packets = new Uint8Array(Math.ceil(payload.length / MAX_PAYLOAD_SIZE) * PACKET_SIZE).fill(0xff)
+        for (let index = 0; index * MAX_PAYLOAD_SIZE < payload.length; index++) {
             const counter = getNextContinuityCounter(this.countersByPid.get(pid) ?? -1)
             this.countersByPid.set(pid, counter)
-            const startFlag = index === 0 ? PAYLOAD_UNIT_START_FLAG : 0
             const offset = index * PACKET_SIZE
-            packets.set([SYNC_BYTE, startFlag | (pid >> 8), pid & 0xff, PAYLOAD_FLAG | counter], offset)
-            packets.set(payload.subarray(index * PAYLOAD_SIZE, (index + 1) * PAYLOAD_SIZE), offset + PACKET_HEADER_SIZE)
+            writePacketHeader(packets, offset, { pid, isUnitStart: index === 0, controlByte: PAYLOAD_FLAG | counter })
+            packets.set(
+                payload.subarray(index * MAX_PAYLOAD_SIZE, (index + 1) * MAX_PAYLOAD_SIZE),
+                offset + PACKET_HEADER_SIZE,
+            )
         }
         return packets
     }

@@ -1,4 +1,4 @@
-import { DeviceKind } from '../../common/device.js'
+import { DeviceKind, isTuner } from '../../common/device.js'
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../common/number.js'
 import { listGuideSources } from './guide-sources.js'
 import { getCurrentAndUpcoming } from './programme-list.js'
@@ -46,7 +46,7 @@ export class GuidePlanner {
         const history = this.getHistory(source.key)
         history.readAt = nowMs
         if (isFullDay) history.fullDayReadAt = nowMs
-        if (!hasProgrammes && source.device.kind === DeviceKind.TUNER) {
+        if (!hasProgrammes && isTuner(source.device)) {
             history.emptyAt = nowMs
             this.saveEmptyMultiplexes()
         }

@@ -1,7 +1,7 @@
 // A guide source is one multiplex of a tuner, or a DVR server that has a guide: `{ key, device, channels }`.
 
 import { groupBy } from '../../common/collection.js'
-import { DeviceKind, DeviceProtocol, DeviceStatus } from '../../common/device.js'
+import { DeviceKind, DeviceProtocol, DeviceStatus, isTuner } from '../../common/device.js'
 import { canContactDevice } from '../household-state.js'
 
 export function hasGuideServer(state) {
@@ -16,7 +16,7 @@ function canReadMultiplex(channel) {
 function listDeviceSources(device, channels) {
     if (device.protocol === DeviceProtocol.CHANNELS_DVR)
         return channels.length > 0 ? [{ key: device.id, device, channels }] : []
-    if (device.kind !== DeviceKind.TUNER || device.isCableCard) return []
+    if (!isTuner(device) || device.isCableCard) return []
     const readableChannels = channels.filter((channel) => channel.deviceId === device.id && canReadMultiplex(channel))
     const channelsByKey = groupBy(readableChannels, (channel) => `${device.id}@${channel.frequencyHz ?? channel.number}`)
     return [...channelsByKey].map(([key, multiplexChannels]) => ({ key, device, channels: multiplexChannels }))
